@@ -39,7 +39,14 @@ const entryPointZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '**/*.generated.*', 'content/build/', 'ios/', 'android/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/*.generated.*',
+    'content/build/',
+    'ios/',
+    'android/',
+  ]),
   expoConfig,
   {
     rules: {
