@@ -103,3 +103,9 @@ export interface BreathingPause {
   start: Timestamp;
   durationSec: number;
 }
+
+/** Something about a night that Home shows until the user dismisses it. */
+export interface Notice {
+  sessionId: string;
+  type: 'interrupted' | 'stoppedAutomatically' | 'apneaElevated';
+}
