@@ -5,7 +5,6 @@ import {
   computeDeltas,
   type SpectrumAnalyzer,
   spreadOffsets,
-  sumRange,
 } from './spectrum';
 
 /** 256 ms at 1 kHz, so a bin is 3.9 Hz. */
