@@ -1,0 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
+import { OPENAPI_FILE_URL, renderOpenApiDocument } from './document.ts';
+
+await writeFile(OPENAPI_FILE_URL, renderOpenApiDocument());

@@ -1,0 +1,27 @@
+import { Router } from 'express';
+import isFresh from 'fresh';
+
+import { createCatalogCache } from './catalogCache.ts';
+import { catalogQuerySchema } from './catalogSchemas.ts';
+import type { Queryable } from '../database/database.ts';
+import { parseRequest } from '../http/parseRequest.ts';
+
+export function createCatalogRoutes(database: Queryable): Router {
+  const cache = createCatalogCache(database);
+
+  return Router().get('/tracks', async (request, response) => {
+    const query = parseRequest(catalogQuerySchema, request.query);
+    const { body, gzipBody, etag } = await cache.getCatalog(query);
+    response.vary('Accept-Encoding').set({ ETag: etag, 'Cache-Control': 'public, no-cache' });
+
+    // `request.fresh` is false under "Cache-Control: no-cache", which fetch() adds by itself to
+    // every request that sets If-None-Match.
+    if (isFresh({ 'if-none-match': request.headers['if-none-match'] }, { etag })) {
+      response.status(304).end();
+    } else if (request.acceptsEncodings('gzip')) {
+      response.type('json').set('Content-Encoding', 'gzip').send(gzipBody);
+    } else {
+      response.type('json').send(body);
+    }
+  });
+}

@@ -1,0 +1,102 @@
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { difference } from 'es-toolkit';
+import pMap from 'p-map';
+
+import {
+  listStoredTracks,
+  type StoredTrackRow,
+  upsertFingerprints,
+  upsertTracks,
+} from './importQueries.ts';
+import { FILE_CONCURRENCY, type PackEntry, readPack, validateEntryContent } from './readPack.ts';
+import { storeEntry } from './storeEntry.ts';
+import { acquireTransactionLock, type Database, type Queryable } from '../database/database.ts';
+
+export interface ImportTarget {
+  database: Database;
+  mediaDirectory: string;
+}
+
+interface ImportResult {
+  trackCount: number;
+  /** Tracks that were added or updated. */
+  changedCount: number;
+}
+
+/** The lock keeps one import from deleting a file that another is about to refer to. */
+function runImportTransaction<Result>(
+  database: Database,
+  callback: (transaction: Queryable) => Promise<Result>,
+): Promise<Result> {
+  return database.runTransaction(async (transaction) => {
+    await acquireTransactionLock(transaction, 'catalog-import');
+    return callback(transaction);
+  });
+}
+
+async function findOutdatedEntries(
+  entries: PackEntry[],
+  storedTracks: StoredTrackRow[],
+  mediaDirectory: string,
+): Promise<PackEntry[]> {
+  const mediaFileNames = new Set(await readdir(mediaDirectory));
+  const completeTracks = storedTracks.filter((track) =>
+    track.file_names.every((fileName) => mediaFileNames.has(fileName)),
+  );
+  const fingerprints = new Set(completeTracks.map((track) => track.fingerprint));
+  return entries.filter((entry) => !fingerprints.has(entry.fingerprint));
+}
+
+async function writeEntries(
+  transaction: Queryable,
+  mediaDirectory: string,
+  entries: PackEntry[],
+): Promise<number> {
+  const options = { concurrency: FILE_CONCURRENCY };
+  await pMap(entries, validateEntryContent, options);
+  // Files are copied before the commit, so the catalog never lists a missing file.
+  const rows = await pMap(entries, (entry) => storeEntry(mediaDirectory, entry), options);
+  const changedCount = await upsertTracks(transaction, rows);
+  await upsertFingerprints(transaction, entries);
+  return changedCount;
+}
+
+async function deleteReplacedFiles(
+  { database, mediaDirectory }: ImportTarget,
+  previousTracks: StoredTrackRow[],
+): Promise<void> {
+  await runImportTransaction(database, async (transaction) => {
+    const currentTracks = await listStoredTracks(transaction);
+    const fileNames = difference(
+      previousTracks.flatMap((track) => track.file_names),
+      currentTracks.flatMap((track) => track.file_names),
+    );
+    for (const fileName of fileNames) {
+      await rm(path.join(mediaDirectory, fileName), { force: true });
+    }
+  });
+}
+
+/** Adds or updates all of the pack's tracks, or none. Other tracks stay in the catalog. */
+export async function importPack(
+  target: ImportTarget,
+  packDirectory: string,
+): Promise<ImportResult> {
+  const { database, mediaDirectory } = target;
+  const entries = await readPack(packDirectory);
+  await mkdir(mediaDirectory, { recursive: true });
+  const result = await runImportTransaction(database, async (transaction) => {
+    const previousTracks = await listStoredTracks(transaction);
+    const outdatedEntries = await findOutdatedEntries(entries, previousTracks, mediaDirectory);
+    const changedCount = await writeEntries(transaction, mediaDirectory, outdatedEntries);
+    return { previousTracks, changedCount };
+  });
+  if (result.changedCount > 0) await deleteReplacedFiles(target, result.previousTracks);
+  return { trackCount: entries.length, changedCount: result.changedCount };
+}
+
+export function formatImportResult({ trackCount, changedCount }: ImportResult): string {
+  return `Tracks: ${changedCount} added or updated, ${trackCount - changedCount} unchanged.`;
+}
