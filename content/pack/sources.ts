@@ -1,0 +1,6 @@
+import type { TrackSource } from './types';
+import { listSoundSources } from '../sounds/sources';
+
+export function listTrackSources(): TrackSource[] {
+  return [...listSoundSources()];
+}

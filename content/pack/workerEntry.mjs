@@ -1,0 +1,6 @@
+import { register } from 'tsx/esm/api';
+
+// On Node 20 a worker thread does not inherit the TypeScript loader of the main thread.
+register();
+
+export const { runTask } = await import('./worker.ts');
