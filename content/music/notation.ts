@@ -34,6 +34,15 @@ export function getEndStep(span: Span): number {
   return span.startStep + span.stepCount;
 }
 
+export function startsWithin(item: Span, span: Span): boolean {
+  return item.startStep >= span.startStep && item.startStep < getEndStep(span);
+}
+
+export function countOverlapSteps(first: Span, second: Span): number {
+  const endStep = Math.min(getEndStep(first), getEndStep(second));
+  return Math.max(0, endStep - Math.max(first.startStep, second.startStep));
+}
+
 function listScaleNotes(key: string): string[] {
   const { notes } = Scale.get(key);
   if (notes.length !== 7) throw new Error(`key "${key}" is not a seven-note scale`);

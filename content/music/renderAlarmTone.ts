@@ -1,10 +1,11 @@
 import type { AlarmTone, AlarmVoice } from './alarmTones';
 import { getEndStep, parseTheme } from './notation';
 import { synthesizePart } from './synthesizer';
+import { convertDbToGain } from '../audio/levels';
 
 export const ALARM_SAMPLE_RATE = 22_050;
 const RELEASE_SEC = 4;
-const PEAK_AMPLITUDE = 10 ** (-1 / 20);
+const PEAK_AMPLITUDE = convertDbToGain(-1);
 const EDGE_FADE_SAMPLES = 64;
 /** Rounds off the few highest attacks, so that the rest of the tone can be louder. */
 const SOFT_CLIP_DRIVE = 1.2;
