@@ -1,0 +1,112 @@
+import { createLiveFeatureExtractor, extractFinalFeatures } from '@/domain/phases/features';
+import type { FinalPhaseModel } from '@/domain/phases/finalClassifier';
+import { createLiveObserver, observeNight, type Observation } from '@/domain/phases/observations';
+import type { PhaseModel } from '@/domain/phases/phaseScores';
+import { PRIOR_BIN_EPOCHS, type SharePrior } from '@/domain/phases/sharePrior';
+import { PHASES, type EpochSignals, type Phase } from '@/types/epoch';
+
+import type { LabelledNight } from './dataset';
+import { computePhaseShares } from './metrics';
+import { createRandomSource } from './random';
+import { addSensorNoise } from './sensorNoise';
+import { trainNetwork, type Example } from './trainNetwork';
+
+const NOISE_SEED = 2;
+// Every `stride`-th epoch of each copy is an example. The last copy buries nearly all movement,
+// which teaches the networks to fall back on the sleep cycle instead of reading silence as Deep.
+const AUGMENTATIONS = [
+  { sigmaMg: 0, samplesPerEpoch: 300, stride: 1 },
+  { sigmaMg: 2, samplesPerEpoch: 300, stride: 4 },
+  { sigmaMg: 5, samplesPerEpoch: 300, stride: 6 },
+  { sigmaMg: 10, samplesPerEpoch: 300, stride: 6 },
+  { sigmaMg: 15, samplesPerEpoch: 300, stride: 6 },
+  { sigmaMg: 30, samplesPerEpoch: 300, stride: 8 },
+  { sigmaMg: 60, samplesPerEpoch: 50, stride: 8 },
+];
+// The last bin pools all sleep after 5.5 hours, so that it holds for nights of any length.
+const PRIOR_BIN_COUNT = 12;
+
+export interface TrainingNight extends LabelledNight {
+  liveExamples: Example[];
+  finalExamples: Example[];
+}
+
+export interface PhaseModels {
+  live: PhaseModel;
+  final: FinalPhaseModel;
+}
+
+type Labels = LabelledNight['labels'];
+
+function attachLabels(
+  observations: Observation[],
+  features: number[][],
+  labels: Labels,
+): Example[] {
+  return observations.flatMap(({ epochIndex }, index) => {
+    const label = labels[epochIndex];
+    return label ? [{ features: features[index], phaseIndex: PHASES.indexOf(label) }] : [];
+  });
+}
+
+function buildLiveExamples(epochs: EpochSignals[], labels: Labels): Example[] {
+  const observeEpoch = createLiveObserver();
+  const observations = epochs.flatMap(({ motion }, index) =>
+    motion ? [observeEpoch(index, motion)] : [],
+  );
+  return attachLabels(observations, observations.map(createLiveFeatureExtractor()), labels);
+}
+
+function buildFinalExamples(epochs: EpochSignals[], labels: Labels): Example[] {
+  const observations = observeNight(epochs);
+  return attachLabels(observations, extractFinalFeatures(observations), labels);
+}
+
+/** Examples use no other night's data, so cross-validation folds can share this work. */
+export function prepareNights(nights: readonly LabelledNight[]): TrainingNight[] {
+  const random = createRandomSource(NOISE_SEED);
+  return nights.map((night) => {
+    const copies = AUGMENTATIONS.map(({ stride, ...noise }) => ({
+      stride,
+      epochs: addSensorNoise(night.epochs, noise, random),
+    }));
+    const collectExamples = (buildExamples: typeof buildLiveExamples): Example[] =>
+      copies.flatMap(({ epochs, stride }) =>
+        buildExamples(epochs, night.labels).filter((_, index) => index % stride === 0),
+      );
+    return {
+      ...night,
+      liveExamples: collectExamples(buildLiveExamples),
+      finalExamples: collectExamples(buildFinalExamples),
+    };
+  });
+}
+
+function fitSharePrior(nights: readonly LabelledNight[]): SharePrior {
+  const bins: Phase[][] = [];
+  for (const { labels } of nights) {
+    const sleepLabels = labels.filter((label) => label !== null && label !== 'awake');
+    sleepLabels.forEach((label, index) => {
+      const bin = Math.min(Math.floor(index / PRIOR_BIN_EPOCHS), PRIOR_BIN_COUNT - 1);
+      bins[bin] ??= [];
+      bins[bin].push(label);
+    });
+  }
+  return bins.map(computePhaseShares);
+}
+
+export function trainModels(nights: readonly TrainingNight[]): PhaseModels {
+  const phaseShares = computePhaseShares(nights.flatMap(({ labels }) => labels));
+  const missingPhases = PHASES.filter((_, index) => phaseShares[index] === 0);
+  if (missingPhases.length > 0) {
+    throw new Error(`The training nights have no epoch with stage ${missingPhases.join(', ')}`);
+  }
+  return {
+    live: { phaseShares, network: trainNetwork(nights.flatMap((night) => night.liveExamples)) },
+    final: {
+      phaseShares,
+      sharePrior: fitSharePrior(nights),
+      network: trainNetwork(nights.flatMap((night) => night.finalExamples)),
+    },
+  };
+}
