@@ -56,6 +56,7 @@ export async function startDevServer(
   try {
     await seedTestLogins(database);
     server = await startHttpServer(app, {
+      host: settings.HOST,
       port: settings.PORT,
       shutdownTimeoutMs: SHUTDOWN_TIMEOUT_MS,
     });

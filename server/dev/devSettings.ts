@@ -15,6 +15,7 @@ const devSettingsSchema = z.object({
   DATABASE_URL: databaseSettingsSchema.shape.DATABASE_URL.default(DEFAULT_DATABASE_URL),
   MEDIA_DIRECTORY: directorySchema.default(DEFAULT_MEDIA_DIRECTORY),
   CONTENT_PACK_DIRECTORY: directorySchema.default(DEFAULT_PACK_DIRECTORY),
+  HOST: z.string().optional(),
   PORT: portSchema,
 });
 

@@ -11,6 +11,8 @@ import { getErrorMessage, InputError } from '../src/errors.ts';
 import type { StorageSettings } from '../src/settings.ts';
 
 const MAINTENANCE_DATABASE_NAME = 'postgres';
+/** The file copies of an aborted import can still be finishing. */
+const REMOVAL_RETRY_COUNT = 5;
 
 interface TemporaryStorage {
   settings: StorageSettings;
@@ -62,7 +64,7 @@ export async function createTemporaryStorage(clusterUrl: string): Promise<Tempor
   return {
     settings: { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory },
     async remove() {
-      await rm(mediaDirectory, { recursive: true, force: true });
+      await rm(mediaDirectory, { recursive: true, force: true, maxRetries: REMOVAL_RETRY_COUNT });
       await runMaintenanceQuery(clusterUrl, `DROP DATABASE ${databaseName}`);
     },
   };

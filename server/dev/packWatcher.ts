@@ -11,7 +11,7 @@ interface PackWatcher {
   start(): void;
   /** True once the pack has been imported or found absent. */
   isReady(): boolean;
-  /** Waits for an import in progress. */
+  /** Aborts an import in progress. */
   stop(): Promise<void>;
 }
 
@@ -22,6 +22,7 @@ export function createPackWatcher(
   printLine: (line: string) => void,
 ): PackWatcher {
   const manifestPath = path.join(packDirectory, MANIFEST_FILE_NAME);
+  const abortController = new AbortController();
   let importedVersion: string | undefined;
   let lastErrorMessage: string | undefined;
   let activePoll: Promise<void> | undefined;
@@ -32,7 +33,9 @@ export function createPackWatcher(
     const stats = statSync(manifestPath, { throwIfNoEntry: false });
     const version = stats && `${stats.ino}:${stats.ctimeMs}`;
     if (version && version !== importedVersion) {
-      printLine(formatImportResult(await importPack(target, packDirectory)));
+      printLine(
+        formatImportResult(await importPack(target, packDirectory, abortController.signal)),
+      );
     }
     importedVersion = version;
     lastErrorMessage = undefined;
@@ -41,6 +44,7 @@ export function createPackWatcher(
 
   // A failed import is retried at every poll, and reported once.
   function reportError(error: unknown): void {
+    if (error === abortController.signal.reason) return;
     const message = getErrorMessage(error);
     if (message !== lastErrorMessage) printLine(`Import failed: ${message}`);
     lastErrorMessage = message;
@@ -62,6 +66,7 @@ export function createPackWatcher(
     isReady: () => isReady,
     async stop() {
       clearInterval(timer);
+      abortController.abort();
       await activePoll;
     },
   };

@@ -6,11 +6,10 @@ import path from 'node:path';
 import { getFileExtension } from './mediaFiles.ts';
 
 const CONTENT_HASH_LENGTH = 20;
-const READ_BUFFER_BYTES = 1024 * 1024;
 
 async function hashFile(filePath: string): Promise<string> {
   const hash = createHash('sha256');
-  for await (const chunk of createReadStream(filePath, { highWaterMark: READ_BUFFER_BYTES })) {
+  for await (const chunk of createReadStream(filePath)) {
     hash.update(chunk);
   }
   return hash.digest('hex').slice(0, CONTENT_HASH_LENGTH);

@@ -53,8 +53,9 @@ async function writeEntries(
   transaction: Queryable,
   mediaDirectory: string,
   entries: PackEntry[],
+  signal?: AbortSignal,
 ): Promise<number> {
-  const options = { concurrency: FILE_CONCURRENCY };
+  const options = { concurrency: FILE_CONCURRENCY, signal };
   await pMap(entries, validateEntryContent, options);
   // Files are copied before the commit, so the catalog never lists a missing file.
   const rows = await pMap(entries, (entry) => storeEntry(mediaDirectory, entry), options);
@@ -83,6 +84,7 @@ async function deleteReplacedFiles(
 export async function importPack(
   target: ImportTarget,
   packDirectory: string,
+  signal?: AbortSignal,
 ): Promise<ImportResult> {
   const { database, mediaDirectory } = target;
   const entries = await readPack(packDirectory);
@@ -90,7 +92,7 @@ export async function importPack(
   const result = await runImportTransaction(database, async (transaction) => {
     const previousTracks = await listStoredTracks(transaction);
     const outdatedEntries = await findOutdatedEntries(entries, previousTracks, mediaDirectory);
-    const changedCount = await writeEntries(transaction, mediaDirectory, outdatedEntries);
+    const changedCount = await writeEntries(transaction, mediaDirectory, outdatedEntries, signal);
     return { previousTracks, changedCount };
   });
   if (result.changedCount > 0) await deleteReplacedFiles(target, result.previousTracks);

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { realpath } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -66,7 +67,13 @@ async function resolveEntry(packDirectory: string, entry: ManifestEntry): Promis
 
 /** Validates the manifest and the path and size of each file. */
 export async function readPack(packDirectory: string): Promise<PackEntry[]> {
-  const entries = await readManifest(path.join(packDirectory, MANIFEST_FILE_NAME));
+  const manifestPath = path.join(packDirectory, MANIFEST_FILE_NAME);
+  if (!existsSync(manifestPath)) {
+    throw new InputError(
+      `${packDirectory}: expected a directory that contains ${MANIFEST_FILE_NAME}`,
+    );
+  }
+  const entries = await readManifest(manifestPath);
   const realDirectory = await realpath(packDirectory);
   return pMap(entries, (entry) => resolveEntry(realDirectory, entry), {
     concurrency: FILE_CONCURRENCY,
