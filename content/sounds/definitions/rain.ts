@@ -1,6 +1,71 @@
 import type { SoundTable } from './types';
+import { FOREST, ROOM } from '../parts/common';
 
 export const RAIN_SOUNDS: SoundTable = {
-  light: { icon: 'rainy', isFree: true, mix: { lightDrops: 0, rainWash: -2, puddle: -14 } },
+  light: {
+    icon: 'rainy',
+    isFree: true,
+    mix: { lightDrops: 0, rainWash: -2, puddle: -14 },
+    durationSec: 40,
+  },
+  steady: { icon: 'rainy', isFree: true, mix: { denseDrops: 0, distantRain: -1, leafDrops: -8 } },
   tent: { icon: 'triangle', isFree: true, mix: { tentFabric: 0, distantRain: -6 } },
+  window: { icon: 'grid', isFree: true, mix: { windowPane: -2, distantRain: 0, lightDrops: -12 } },
+  'distant-thunder': {
+    icon: 'thunderstorm',
+    isFree: true,
+    mix: { lightDrops: -2, distantRain: 0, farThunder: 1 },
+    durationSec: 60,
+  },
+  drizzle: { icon: 'cloud', mix: { mist: 0, rainWash: -6, thawDrips: -15 } },
+  heavy: { icon: 'rainy', mix: { heavyDrops: 0, denseDrops: -3, brownNoise: -3 } },
+  'tin-roof': { icon: 'home', mix: { tinRoof: 0, rainWash: -6 } },
+  forest: { icon: 'leaf', mix: { leafDrops: 0, rainWash: -3, broadLeafDrops: -7 }, reverb: FOREST },
+  umbrella: { icon: 'umbrella', mix: { umbrella: 0, rainWash: -7 } },
+  attic: { icon: 'home', mix: { woodRoof: 0, distantRain: -7 }, lowpassHz: 2400 },
+  'car-roof': { icon: 'car', mix: { carRoof: 0, distantRain: -6, windowPane: -10 } },
+  thunderstorm: {
+    icon: 'thunderstorm',
+    mix: { denseDrops: 0, heavyDrops: -3, rollingThunder: 3 },
+    durationSec: 60,
+  },
+  lake: { icon: 'water', mix: { lakeDrops: 0, distantRain: -5, lapping: -10 } },
+  puddles: { icon: 'water', mix: { puddle: 0, splashes: -4, distantRain: -5 } },
+  porch: { icon: 'home', mix: { eaveDrips: -3, rainWash: 0, woodRoof: -3 } },
+  downspout: { icon: 'funnel', mix: { downspout: 0, rainWash: -4 } },
+  windswept: { icon: 'cloudy', mix: { rainSheets: 0, gusts: -3 }, durationSec: 48 },
+  tropical: {
+    icon: 'leaf',
+    mix: { broadLeafDrops: 0, denseDrops: -3, tropicalBirds: -11 },
+    durationSec: 48,
+  },
+  'tile-roof': { icon: 'home', mix: { tileRoof: 0, distantRain: -6, downspout: -13 } },
+  tarp: { icon: 'triangle', mix: { tarp: 0, leafDrops: -8, rainWash: -9 } },
+  bamboo: { icon: 'leaf', mix: { bambooDrops: 0, mist: -4, distantRain: -5 }, reverb: FOREST },
+  city: { icon: 'business', mix: { wetTires: 0, lightDrops: -2, cityHum: -1 }, durationSec: 48 },
+  'summer-night': {
+    icon: 'cloudy-night',
+    mix: { leafDrops: -2, distantRain: 0, treeCrickets: -5 },
+  },
+  spring: { icon: 'flower', mix: { lightDrops: 0, mist: -3, blackbirds: -5 }, durationSec: 48 },
+  monsoon: { icon: 'rainy', mix: { heavyDrops: -1, rainSheets: 0, downspout: -5, tinRoof: -7 } },
+  bucket: { icon: 'beaker', mix: { bucket: 0, woodRoof: -6, distantRain: -4 } },
+  sleet: { icon: 'snow', mix: { sleet: 0, lowWind: -2, rainWash: -7 } },
+  chimes: {
+    icon: 'musical-notes',
+    mix: { lightDrops: 0, distantRain: -1, metalChimes: -4 },
+    durationSec: 48,
+  },
+  'through-walls': {
+    icon: 'bed',
+    mix: { heavyDrops: 0, lowWind: -6 },
+    lowpassHz: 520,
+    reverb: ROOM,
+  },
+  frogs: { icon: 'water', mix: { lakeDrops: -3, rainWash: 0, pondFrogs: -3 } },
+  after: {
+    icon: 'partly-sunny',
+    mix: { eaveDrips: 0, broadLeafDrops: -5, stillAir: -3 },
+    reverb: FOREST,
+  },
 };

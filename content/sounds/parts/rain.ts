@@ -3,18 +3,18 @@ import { GUSTS, type PartTable, ROOM, shareMotion, SLIGHT_DRIFT, VALLEY } from '
 const THUNDER_ROLL = [0, 0, 0.35, 1, 0.6, 0.8, 0.45, 0.5, 0.25, 0.15, 0.08, 0.03, 0, 0];
 
 export const RAIN_PARTS = {
-  rainWash: { type: 'noise', bandHz: [350, 7000], slopeDb: -2.5, motion: SLIGHT_DRIFT },
+  rainWash: { type: 'noise', bandHz: [300, 9500], slopeDb: -2.5, motion: SLIGHT_DRIFT },
   distantRain: { type: 'noise', bandHz: [140, 2400], slopeDb: -3, motion: SLIGHT_DRIFT },
   mist: { type: 'impacts', rateHz: 1500, bandHz: [2500, 11000], decayMs: 0.7, ring: 0.2 },
   lightDrops: {
     type: 'impacts',
-    rateHz: 260,
+    rateHz: 380,
     bandHz: [700, 9000],
     decayMs: 2,
     ring: 0.3,
     motion: SLIGHT_DRIFT,
   },
-  denseDrops: { type: 'impacts', rateHz: 2400, bandHz: [400, 8000], decayMs: 2, ring: 0.25 },
+  denseDrops: { type: 'impacts', rateHz: 2400, bandHz: [400, 10000], decayMs: 2, ring: 0.25 },
   heavyDrops: { type: 'impacts', rateHz: 900, bandHz: [160, 3800], decayMs: 5, ring: 0.25 },
   rainSheets: shareMotion(GUSTS, [
     { type: 'impacts', rateHz: 2200, bandHz: [700, 9000], decayMs: 1.6, ring: 0.2 },

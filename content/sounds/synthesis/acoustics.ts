@@ -9,9 +9,12 @@ const COMB_DELAYS = {
   left: [1009, 1201, 1427, 1613, 1867, 2111, 2377, 2647],
   right: [1061, 1259, 1381, 1693, 1931, 2053, 2441, 2719],
 };
-const ALLPASS_DELAYS = [557, 241, 83];
+const ALLPASS_DELAYS = [887, 557, 241, 113, 43];
+/** A shorter decay implies a smaller room, whose echoes come sooner. */
+const FULL_SIZE_DECAY_SEC = 1.5;
 const ALLPASS_GAIN = 0.62;
 const DAMPING = 0.3;
+const PAN_DEPTH = 0.8;
 const SUBNORMAL_OFFSET = 1e-20;
 
 function addCombOutput(
@@ -50,8 +53,10 @@ function applyAllpass(samples: Float32Array, delay: number): void {
 /** A Schroeder reverberator: parallel damped combs, then allpass diffusers. */
 function applyReverb(samples: Float32Array, combDelays: number[], { decaySec, wet }: Reverb): void {
   const tail = new Float32Array(samples.length);
-  for (const delay of combDelays) addCombOutput(tail, samples, delay, decaySec);
-  for (const delay of ALLPASS_DELAYS) applyAllpass(tail, delay);
+  const scaleDelay = (delay: number): number =>
+    Math.round(delay * Math.min(1, decaySec / FULL_SIZE_DECAY_SEC));
+  for (const delay of combDelays) addCombOutput(tail, samples, scaleDelay(delay), decaySec);
+  for (const delay of ALLPASS_DELAYS) applyAllpass(tail, scaleDelay(delay));
   const dryGain = Math.sqrt(1 - wet);
   const wetGain = Math.sqrt((wet * measurePower(samples)) / measurePower(tail));
   for (let index = 0; index < samples.length; index++) {
@@ -65,8 +70,6 @@ export function applyAcoustics(audio: StereoAudio, { lowpassHz, reverb }: Acoust
     if (reverb) applyReverb(audio[channel], COMB_DELAYS[channel], reverb);
   }
 }
-
-const PAN_DEPTH = 0.8;
 
 export function applyAutoPan({ left, right }: StereoAudio, periodSec: number): void {
   const step = (TWO_PI * countCycles(left.length / SAMPLE_RATE, periodSec)) / left.length;

@@ -13,7 +13,7 @@ export interface Scatter {
 const MAX_GRAIN_COUNT = 600;
 const STEREO_WIDTH = 0.9;
 /** Events per second that fall within the nearest distance and so stand out of the texture. */
-const FOREGROUND_RATE_HZ = 1.5;
+const FOREGROUND_RATE_HZ = 0.8;
 const MIN_FOREGROUND_SHARE = 0.006;
 
 /** Returns how many distinct grains keep repetitions inaudible. */

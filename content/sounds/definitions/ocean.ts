@@ -1,0 +1,66 @@
+import type { SoundTable } from './types';
+import { CAVE, TILED_ROOM, VALLEY } from '../parts/common';
+
+export const OCEAN_SOUNDS: SoundTable = {
+  'slow-waves': {
+    icon: 'water',
+    isFree: true,
+    mix: { slowSurf: 0, farSurf: -11 },
+    durationSec: 48,
+  },
+  'gentle-shore': {
+    icon: 'sunny',
+    isFree: true,
+    mix: { smallSurf: 0, lapping: -11 },
+    durationSec: 48,
+  },
+  'pebble-beach': { icon: 'ellipse', isFree: true, mix: { pebbleSurf: 0 }, durationSec: 48 },
+  'distant-surf': {
+    icon: 'moon',
+    isFree: true,
+    mix: { farSurf: 0 },
+    durationSec: 48,
+    reverb: VALLEY,
+  },
+  'big-breakers': { icon: 'water', mix: { bigSurf: 0, rumble: -12 }, durationSec: 60 },
+  'sea-foam': { icon: 'sparkles', mix: { foamSurf: 0 }, durationSec: 48 },
+  'rocky-coast': { icon: 'triangle', mix: { rockSurf: 0 }, durationSec: 48 },
+  lagoon: { icon: 'sunny', mix: { lapping: 0, reefRoar: -8 } },
+  gulls: { icon: 'paper-plane', mix: { smallSurf: 0, farSurf: -5, gulls: -1 }, durationSec: 48 },
+  underwater: { icon: 'fish', mix: { underwaterSwell: 0, gurgle: -11 }, lowpassHz: 800 },
+  whales: { icon: 'fish', mix: { whales: 0, underwaterSwell: -1 }, durationSec: 48 },
+  'sea-cave': {
+    icon: 'moon',
+    mix: { rockSurf: 0, slowDrips: -11 },
+    durationSec: 48,
+    lowpassHz: 2000,
+    reverb: CAVE,
+  },
+  stormy: { icon: 'thunderstorm', mix: { stormSurf: 0, gusts: -3, howl: -10 }, durationSec: 48 },
+  'rolling-stones': { icon: 'ellipse', mix: { cobbleSurf: 0 }, durationSec: 44 },
+  'tide-pools': { icon: 'water', mix: { gurgle: -2, trickle: -3, farSurf: 0 } },
+  pier: { icon: 'boat', mix: { hullSlaps: 0, smallSurf: -5 }, reverb: TILED_ROOM },
+  'at-anchor': {
+    icon: 'boat',
+    mix: { hullSlaps: 0, timberCreaks: -6, stillAir: -7 },
+    durationSec: 48,
+  },
+  'bell-buoy': {
+    icon: 'notifications',
+    mix: { lapping: -3, farSurf: 0, bellBuoy: -5 },
+    durationSec: 48,
+  },
+  foghorn: { icon: 'cloud', mix: { farSurf: 0, hullSlaps: -6, foghorn: -2 }, durationSec: 48 },
+  'coral-reef': { icon: 'fish', mix: { underwaterSwell: 0, shrimp: -7, airStone: -16 } },
+  'rain-at-sea': { icon: 'rainy', mix: { bigSurf: 0, lakeDrops: -3 }, durationSec: 48 },
+  'night-beach': {
+    icon: 'cloudy-night',
+    mix: { slowSurf: 0, fieldCrickets: -9 },
+    durationSec: 48,
+    lowpassHz: 4500,
+  },
+  palms: { icon: 'leaf', mix: { smallSurf: -2, fronds: 0, breeze: -3 }, durationSec: 48 },
+  clifftop: { icon: 'flag', mix: { reefRoar: 0, buffeting: -2, grass: -8 }, durationSec: 48 },
+  seashell: { icon: 'ear', mix: { tunnelResonance: 0, ionStream: -14, farSurf: -3 } },
+  'icy-shore': { icon: 'snow', mix: { lapping: 0, iceCubes: -6, lowWind: -3 } },
+};

@@ -1,0 +1,28 @@
+import type { SoundTable } from './types';
+
+export const WHITE_NOISE_SOUNDS: SoundTable = {
+  brown: { icon: 'pulse', isFree: true, mix: { brownNoise: 0 } },
+  white: { icon: 'pulse', isFree: true, mix: { whiteNoise: 0 } },
+  pink: { icon: 'pulse', isFree: true, mix: { pinkNoise: 0 } },
+  green: { icon: 'leaf', isFree: true, mix: { greenNoise: 0 } },
+  'deep-brown': { icon: 'layers', mix: { deepBrownNoise: 0 } },
+  'soft-white': { icon: 'cloud', mix: { softWhiteNoise: 0 } },
+  'warm-pink': { icon: 'sunny', mix: { warmPinkNoise: 0 } },
+  gray: { icon: 'contrast', mix: { deepBrownNoise: 0, airNoise: -5, speechBandNoise: -9 } },
+  blue: { icon: 'water', mix: { blueNoise: 0 } },
+  velvet: { icon: 'rose', mix: { velvetNoise: 0 } },
+  bass: { icon: 'volume-high', mix: { bassNoise: 0 } },
+  rumble: { icon: 'earth', mix: { rumble: 0, greenNoise: -24 } },
+  airy: { icon: 'cloud', mix: { airNoise: 0, warmPinkNoise: -14 } },
+  'speech-masker': { icon: 'chatbubbles', mix: { speechBandNoise: 0 } },
+  'pink-swell': { icon: 'analytics', mix: { swellingPinkNoise: 0 } },
+  'brown-swell': { icon: 'analytics', mix: { swellingBrownNoise: 0 } },
+  'side-to-side': { icon: 'headset', mix: { pannedNoise: 0 } },
+  pulsing: { icon: 'pulse', mix: { pulsingNoise: 0 } },
+  womb: { icon: 'heart', mix: { bloodFlow: 0, heartbeat: -7, rumble: -7 } },
+  heartbeat: { icon: 'heart', mix: { heartbeat: 0, deepBrownNoise: -5 } },
+  shush: { icon: 'happy', mix: { shushing: 0, warmPinkNoise: -7 } },
+  'radio-static': { icon: 'radio', mix: { radioStatic: 0, wickCrackle: -13 } },
+  'tv-static': { icon: 'tv', mix: { whiteNoise: 0, compressorHum: -7 }, lowpassHz: 6500 },
+  hum: { icon: 'disc', mix: { brownNoise: 0, engineHum: -1 } },
+};
