@@ -1,10 +1,7 @@
-import { availableParallelism } from 'node:os';
-
-import { Piscina } from 'piscina';
-
 import { type BuildOptions, buildPack, type BuildResult } from './buildPack';
 import { listTrackSources } from './sources';
 import type { RenderTask } from './worker';
+import { createWorkerPool } from './workerPool';
 
 export interface LibraryOptions extends Omit<BuildOptions, 'sources' | 'writeTrack'> {
   /** Defaults to the number of cores. */
@@ -13,17 +10,13 @@ export interface LibraryOptions extends Omit<BuildOptions, 'sources' | 'writeTra
 
 /** Builds the pack from all of the project's sources on a pool of worker threads. */
 export async function buildLibrary({
-  workerCount = availableParallelism(),
+  workerCount,
   ...options
 }: LibraryOptions): Promise<BuildResult> {
-  const pool = new Piscina<RenderTask, void>({
-    filename: new URL('workerEntry.mjs', import.meta.url).href,
-    name: 'runTask',
-    minThreads: 0,
-    maxThreads: workerCount,
-    // The encoders run in nested threads, which need the worker's event loop to shut down.
-    atomics: 'disabled',
-  });
+  const pool = createWorkerPool<RenderTask, void>(
+    new URL('worker.ts', import.meta.url),
+    workerCount,
+  );
   try {
     return await buildPack({
       ...options,

@@ -1,6 +1,7 @@
 import type { TrackSource } from './types';
+import { listMusicSources } from '../music/sources';
 import { listSoundSources } from '../sounds/sources';
 
 export function listTrackSources(): TrackSource[] {
-  return [...listSoundSources()];
+  return [...listSoundSources(), ...listMusicSources()];
 }

@@ -1,0 +1,19 @@
+import { availableParallelism } from 'node:os';
+
+import { Piscina } from 'piscina';
+
+/** Runs the `runTask` export of a TypeScript module on worker threads that start on demand. */
+export function createWorkerPool<Task, Result>(
+  moduleUrl: URL,
+  workerCount = availableParallelism(),
+): Piscina<Task, Result> {
+  return new Piscina({
+    filename: new URL('workerEntry.mjs', import.meta.url).href,
+    name: 'runTask',
+    workerData: { moduleUrl: moduleUrl.href },
+    minThreads: 0,
+    maxThreads: workerCount,
+    // The encoders run in nested threads, which need the worker's event loop to shut down.
+    atomics: 'disabled',
+  });
+}
