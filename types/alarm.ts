@@ -1,4 +1,3 @@
-import type { Phase } from './epoch';
 import type { Timestamp } from './time';
 
 /** Each has a file `assets/tones/alarm_<id>.wav`. */
@@ -21,7 +20,7 @@ export interface Alarm extends AlarmWindow {
   /** Null while the alarm waits. */
   ringingSince: Timestamp | null;
   /** The phase that made the alarm ring before `ringAt`. */
-  triggerPhase: Phase | null;
+  triggerPhase: 'light' | 'awake' | null;
 }
 
 /** A condition of the phone that could keep the alarm from waking the user. */

@@ -74,6 +74,8 @@ export interface EndedSession extends SleepSession {
   sleepDate: LocalDate;
 }
 
+export type CheckIn = Pick<SleepSession, 'mood' | 'tags'>;
+
 export interface PhaseSegment extends TimeInterval {
   phase: Phase;
 }
@@ -88,6 +90,10 @@ export interface SnoreEvent {
   peakDb: number;
   /** Null when the clip was not among the night's loudest, or could not be written. */
   clip: SnoreClip | null;
+}
+
+export interface RecordedSnoreEvent extends SnoreEvent {
+  clip: SnoreClip;
 }
 
 /** An AES-GCM encrypted WAV file in the `clips` directory. */
@@ -108,4 +114,9 @@ export interface BreathingPause {
 export interface Notice {
   sessionId: string;
   type: 'interrupted' | 'stoppedAutomatically' | 'apneaElevated';
+}
+
+export interface IntensityBar extends TimeInterval {
+  /** From 0 to 1, relative to the night's strongest. */
+  intensity: number;
 }

@@ -1,4 +1,4 @@
-import type { TimeInterval } from '@/types/time';
+import type { TimeInterval, Timestamp } from '@/types/time';
 
 import { MINUTE_MS } from './units';
 
@@ -10,4 +10,8 @@ export function getOverlapMinutes(first: TimeInterval, second: TimeInterval): nu
   const start = Math.max(first.start, second.start);
   const end = Math.min(first.end, second.end);
   return Math.max(0, getDurationMinutes({ start, end }));
+}
+
+export function getTimeAtFraction({ start, end }: TimeInterval, fraction: number): Timestamp {
+  return start + fraction * (end - start);
 }

@@ -57,7 +57,7 @@ export interface PlatformServices {
   urlOpener: UrlOpener;
   createLivePhaseClassifier(): LivePhaseClassifier;
   createUuid(): string;
-  sendRequest(request: Request, signal: AbortSignal): Promise<Response>;
+  sendRequest(request: Request): Promise<Response>;
 }
 
 /** The native controls that an entry point hands to the screens. */

@@ -1,0 +1,60 @@
+import type { Alarm, AlarmWindow } from '@/types/alarm';
+import type { Phase } from '@/types/epoch';
+import type { SessionSetup } from '@/types/sessionSetup';
+import type { Timestamp } from '@/types/time';
+
+import { HOUR_MS, MINUTE_MS } from '../time/units';
+import { findNextOccurrence } from '../time/zonedTime';
+
+export const SNOOZE_MINUTES = 9;
+const MAX_SNOOZE_COUNT = 3;
+const UNANSWERED_TIMEOUT_MS = 5 * MINUTE_MS;
+const EXPIRY_MS = 3 * HOUR_MS;
+
+/** The smart window covers at most the second half of the session. */
+export function planAlarmWindow(
+  setup: Pick<SessionSetup, 'wakeTime' | 'smartWindowMin'>,
+  sessionStart: Timestamp,
+  timeZone: string,
+): AlarmWindow {
+  const ringAt = findNextOccurrence(setup.wakeTime, sessionStart, timeZone);
+  const halfSessionMinutes = Math.floor((ringAt - sessionStart) / 2 / MINUTE_MS);
+  const windowMinutes = Math.min(setup.smartWindowMin, halfSessionMinutes);
+  return { windowStart: ringAt - windowMinutes * MINUTE_MS, ringAt };
+}
+
+export function countRemainingSnoozes(alarm: Alarm): number {
+  return MAX_SNOOZE_COUNT - alarm.snoozeCount;
+}
+
+/** A snoozed alarm has no smart window. With no snooze left, `alarm` is returned unchanged. */
+export function snoozeAlarm(alarm: Alarm, time: Timestamp): Alarm {
+  if (countRemainingSnoozes(alarm) === 0) return alarm;
+  const ringAt = time + SNOOZE_MINUTES * MINUTE_MS;
+  return {
+    ...alarm,
+    windowStart: ringAt,
+    ringAt,
+    snoozeCount: alarm.snoozeCount + 1,
+    ringingSince: null,
+    triggerPhase: null,
+  };
+}
+
+/** The alarm's state at `time`. Returns `alarm` itself when nothing changes. */
+export function advanceAlarm(alarm: Alarm, time: Timestamp, phase: Phase | null): Alarm {
+  if (alarm.ringingSince !== null) {
+    const isUnanswered = time - alarm.ringingSince >= UNANSWERED_TIMEOUT_MS;
+    return isUnanswered ? snoozeAlarm(alarm, time) : alarm;
+  }
+  if (time >= alarm.ringAt) return { ...alarm, ringingSince: time };
+  if (time >= alarm.windowStart && (phase === 'light' || phase === 'awake')) {
+    return { ...alarm, ringingSince: time, triggerPhase: phase };
+  }
+  return alarm;
+}
+
+/** True for an alarm that passed hours ago, for example while the phone was off. */
+export function hasAlarmExpired(alarm: Alarm, time: Timestamp): boolean {
+  return time - alarm.ringAt > EXPIRY_MS;
+}

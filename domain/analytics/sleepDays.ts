@@ -1,0 +1,70 @@
+import { sum } from 'simple-statistics';
+
+import type { SleepSchedule } from '@/types/profile';
+import type { EndedSession } from '@/types/sleep';
+import type { LocalDate } from '@/types/time';
+
+import { getDurationMinutes } from '../time/interval';
+import { getMinutesUntil, toMinuteOfDay } from '../time/timeOfDay';
+import { getMinuteOfDay } from '../time/zonedTime';
+
+const MAX_NAP_MINUTES = 180;
+const MAX_GAP_MINUTES = 60;
+
+/** A date that has a main sleep, with all of its finished sessions. */
+export interface SleepDay {
+  date: LocalDate;
+  /** Oldest first, naps included. */
+  sessions: EndedSession[];
+  /** The longest session that is not a nap. */
+  mainSession: EndedSession;
+  /** The sum over `sessions`. */
+  asleepMinutes: number;
+  bedtimeMinute: number;
+  wakeMinute: number;
+  /** False for an interrupted night or over an hour of gaps: excluded from averages and debt. */
+  isComplete: boolean;
+}
+
+/** A nap is under 3 hours and entirely outside the user's usual sleep period. */
+export function isNap(session: EndedSession, schedule: SleepSchedule): boolean {
+  const durationMinutes = getDurationMinutes(session);
+  if (durationMinutes >= MAX_NAP_MINUTES) return false;
+
+  const wakeMinute = toMinuteOfDay(schedule.targetWake);
+  const daytimeMinutes = getMinutesUntil(wakeMinute, toMinuteOfDay(schedule.targetBedtime));
+  const startMinute = getMinuteOfDay(session.start, session.timeZone);
+  return getMinutesUntil(wakeMinute, startMinute) + durationMinutes <= daytimeMinutes;
+}
+
+function buildSleepDay(sessions: EndedSession[], schedule: SleepSchedule): SleepDay | null {
+  const nightSessions = sessions.filter((session) => !isNap(session, schedule));
+  if (nightSessions.length === 0) return null;
+
+  const firstSession = nightSessions[0];
+  const lastSession = nightSessions[nightSessions.length - 1];
+  const gapMinutes = sum(nightSessions.map((session) => session.gapMinutes));
+  const isInterrupted = nightSessions.some((session) => session.isInterrupted);
+  return {
+    date: firstSession.sleepDate,
+    sessions,
+    mainSession: [...nightSessions].sort((a, b) => b.inBedMinutes - a.inBedMinutes)[0],
+    asleepMinutes: sum(sessions.map((session) => session.asleepMinutes)),
+    bedtimeMinute: getMinuteOfDay(firstSession.start, firstSession.timeZone),
+    wakeMinute: getMinuteOfDay(lastSession.end, lastSession.timeZone),
+    isComplete: !isInterrupted && gapMinutes <= MAX_GAP_MINUTES,
+  };
+}
+
+/** Groups finished sessions by date, oldest first. A date with only naps is left out. */
+export function groupSleepDays(sessions: EndedSession[], schedule: SleepSchedule): SleepDay[] {
+  const sessionsByDate = new Map<LocalDate, EndedSession[]>();
+  for (const session of [...sessions].sort((a, b) => a.start - b.start)) {
+    if (session.state !== 'finished') continue;
+    const earlierSessions = sessionsByDate.get(session.sleepDate) ?? [];
+    sessionsByDate.set(session.sleepDate, [...earlierSessions, session]);
+  }
+  return [...sessionsByDate.values()]
+    .map((dateSessions) => buildSleepDay(dateSessions, schedule))
+    .filter((day) => day !== null);
+}
