@@ -1,0 +1,141 @@
+import type { SqlValue } from '@/types/platform/storage';
+import type { CheckIn, EndedSession, PhaseSegment, SleepSession } from '@/types/sleep';
+import type { DateRange, LocalDate } from '@/types/time';
+
+import type { Database } from './database';
+import { buildSelect, upsertRows, type Table } from './table';
+
+const SESSIONS: Table<SleepSession> = {
+  name: 'sessions',
+  keyColumns: ['id'],
+  columns: [
+    'id',
+    'source',
+    'sourceName',
+    'state',
+    'start',
+    'end',
+    'timeZone',
+    'sleepDate',
+    'smartWindowMin',
+    'alarmAt',
+    'soundTitle',
+    'isSnoreDetectionOn',
+    'isInterrupted',
+    'inBedMinutes',
+    'asleepMinutes',
+    'gapMinutes',
+    'phaseMinutes',
+    'sleepLatencyMinutes',
+    'awakeningCount',
+    'signalQuality',
+    'efficiency',
+    'qualityScore',
+    'consistencyScore',
+    'snoreMinutes',
+    'usableAudioMinutes',
+    'breathingPauseCount',
+    'apneaRisk',
+    'noiseDbAvg',
+    'mood',
+    'tags',
+    'syncedToHealth',
+  ],
+};
+
+const PHASE_SEGMENTS: Table<PhaseSegment & { sessionId: string }> = {
+  name: 'phaseSegments',
+  keyColumns: ['sessionId', 'start'],
+  columns: ['sessionId', 'start', 'end', 'phase'],
+};
+
+interface EncodedColumns {
+  isSnoreDetectionOn: number;
+  isInterrupted: number;
+  syncedToHealth: number;
+  phaseMinutes: string | null;
+  tags: string;
+}
+type SessionRow = Omit<SleepSession, keyof EncodedColumns> & EncodedColumns;
+
+export interface SessionRepository {
+  /** Inserts or updates the session, together with the phase segments of its final scoring. */
+  save(session: SleepSession, segments?: PhaseSegment[]): Promise<void>;
+  saveCheckIn(id: string, checkIn: CheckIn): Promise<void>;
+  delete(id: string): Promise<void>;
+  findRecording(): Promise<SleepSession | null>;
+  findEnded(id: string): Promise<EndedSession | null>;
+  /** Oldest first. */
+  listFinished(range: DateRange): Promise<EndedSession[]>;
+  /** Newest first. */
+  listLatestFinished(lastDate: LocalDate, count: number): Promise<EndedSession[]>;
+  listSegments(sessionId: string): Promise<PhaseSegment[]>;
+}
+
+function decodeSession(row: SessionRow): SleepSession {
+  return {
+    ...row,
+    isSnoreDetectionOn: Boolean(row.isSnoreDetectionOn),
+    isInterrupted: Boolean(row.isInterrupted),
+    syncedToHealth: Boolean(row.syncedToHealth),
+    phaseMinutes: row.phaseMinutes === null ? null : JSON.parse(row.phaseMinutes),
+    tags: JSON.parse(row.tags),
+  };
+}
+
+function hasEnded(session: SleepSession): session is EndedSession {
+  return session.state !== 'recording';
+}
+
+export function createSessionRepository(database: Database): SessionRepository {
+  async function selectSessions(clauses: string, parameters: SqlValue[]): Promise<SleepSession[]> {
+    const rows = await database.query<SessionRow>(
+      `${buildSelect(SESSIONS)} ${clauses}`,
+      parameters,
+    );
+    return rows.map(decodeSession);
+  }
+
+  return {
+    save: (session, segments = []) =>
+      database.runTransaction(async (transaction) => {
+        const segmentRows = segments.map((segment) => ({ ...segment, sessionId: session.id }));
+        await upsertRows(transaction, SESSIONS, [session]);
+        await upsertRows(transaction, PHASE_SEGMENTS, segmentRows);
+      }),
+    async saveCheckIn(id, { mood, tags }) {
+      const sql = 'UPDATE sessions SET mood = ?, tags = ? WHERE id = ?';
+      await database.query(sql, [mood, JSON.stringify(tags), id]);
+    },
+    async delete(id) {
+      await database.query('DELETE FROM sessions WHERE id = ?', [id]);
+    },
+    async findRecording() {
+      const [session = null] = await selectSessions("WHERE state = 'recording'", []);
+      return session;
+    },
+    async findEnded(id) {
+      const sessions = await selectSessions('WHERE id = ?', [id]);
+      return sessions.find(hasEnded) ?? null;
+    },
+    async listFinished({ firstDate, lastDate }) {
+      const sessions = await selectSessions(
+        "WHERE state = 'finished' AND sleepDate BETWEEN ? AND ? ORDER BY sleepDate, start",
+        [firstDate, lastDate],
+      );
+      return sessions.filter(hasEnded);
+    },
+    async listLatestFinished(lastDate, count) {
+      const sessions = await selectSessions(
+        "WHERE state = 'finished' AND sleepDate <= ? ORDER BY sleepDate DESC, start DESC LIMIT ?",
+        [lastDate, count],
+      );
+      return sessions.filter(hasEnded);
+    },
+    listSegments: (sessionId) =>
+      database.query<PhaseSegment>(
+        'SELECT start, end, phase FROM phaseSegments WHERE sessionId = ? ORDER BY start',
+        [sessionId],
+      ),
+  };
+}
