@@ -1,0 +1,29 @@
+import { createFormatter } from './formatter';
+
+function buildFormatter(languageTag, uses24HourClock = null) {
+  const settings = { languageTags: [languageTag], uses24HourClock, firstWeekday: 1 };
+  return createFormatter('en', settings, 'Europe/Berlin');
+}
+
+const TIME = Date.parse('2025-01-10T22:05Z');
+
+it('follows the locale when the phone has no clock preference', () => {
+  expect(buildFormatter('en-US').formatTime(TIME)).toMatch(/^11:05\sPM$/);
+});
+
+it("follows the phone's 24-hour setting over the locale", () => {
+  expect(buildFormatter('en-US', true).formatTime(TIME)).toBe('23:05');
+});
+
+it('shows a night in the time zone where it was recorded', () => {
+  expect(buildFormatter('en-GB').formatTime(TIME, 'Asia/Tokyo')).toBe('07:05');
+});
+
+it.each([
+  [45, '45 min'],
+  [480, '8 h'],
+  [442, '7 h 22 min'],
+  [119.6, '2 h'],
+])('formats %d minutes as %s', (minutes, expected) => {
+  expect(buildFormatter('en-GB').formatDuration(minutes)).toBe(expected);
+});

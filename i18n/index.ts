@@ -1,0 +1,22 @@
+import './pluralRules';
+
+import { createInstance } from 'i18next';
+
+import { RESOURCES } from './resources';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: typeof RESOURCES.en;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  resources: RESOURCES,
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React Native renders text, not markup. The PDF export escapes its own values.
+  interpolation: { escapeValue: false },
+});
