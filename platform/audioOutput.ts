@@ -1,0 +1,75 @@
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioPlayer as NativePlayer,
+  type AudioStatus,
+} from 'expo-audio';
+
+import type { AudioOutput, AudioPlayer, PlayerStatus } from '@/types/platform/audio';
+import type { Logger } from '@/types/platform/system';
+
+// Without keepAudioSessionActive, pausing the last player on iOS would also end microphone capture.
+const PLAYER_OPTIONS = { updateInterval: 500, keepAudioSessionActive: true };
+
+function getPlayerState(status: AudioStatus): PlayerStatus['state'] {
+  if (status.error) return 'failed';
+  if (status.didJustFinish && !status.loop) return 'finished';
+  if (!status.isLoaded || status.isBuffering) return 'loading';
+  return status.playing ? 'playing' : 'paused';
+}
+
+function adaptPlayer(player: NativePlayer, onRelease: () => void): AudioPlayer {
+  return {
+    play: () => player.play(),
+    pause: () => player.pause(),
+    seekTo: (positionSec) => player.seekTo(positionSec),
+    setGain(gain) {
+      player.volume = gain;
+    },
+    showOnLockScreen({ title, subtitle, artworkUri, isSeekable }) {
+      const metadata = { title, artist: subtitle, artworkUrl: artworkUri ?? undefined };
+      player.setActiveForLockScreen(true, metadata, {
+        showSeekBackward: isSeekable,
+        showSeekForward: isSeekable,
+      });
+    },
+    subscribe(listener) {
+      const subscription = player.addListener('playbackStatusUpdate', (status) =>
+        listener({
+          state: getPlayerState(status),
+          positionSec: status.currentTime,
+          durationSec: status.duration,
+        }),
+      );
+      return () => subscription.remove();
+    },
+    release() {
+      onRelease();
+      player.pause();
+      // remove() only unregisters the player; release() frees the native object.
+      player.remove();
+      player.release();
+    },
+  };
+}
+
+export function createAudioOutput(logger: Logger): AudioOutput {
+  const players = new Set<NativePlayer>();
+
+  // Set once: on iOS, changing the mode during tracking would replace the recording category.
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix',
+  }).catch((error) => logger.logError('Setting the audio mode failed.', error));
+
+  return {
+    createPlayer(source, { isLooping }) {
+      const player = createAudioPlayer(source, PLAYER_OPTIONS);
+      player.loop = isLooping;
+      players.add(player);
+      return adaptPlayer(player, () => players.delete(player));
+    },
+    isAnyPlayerPlaying: () => [...players].some((player) => player.playing),
+  };
+}

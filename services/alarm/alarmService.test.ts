@@ -1,0 +1,176 @@
+import { launchTestApp } from '@/dev/testing/testApp';
+import { HOUR_MS, SECOND_MS } from '@/domain/time/units';
+import { isAlarmRinging } from '@/stores/alarmStore';
+
+/** Starts a night with the default alarm: 07:00, with a 30-minute window. */
+async function startNightIn(forcedPhase, { time = '2025-03-11T05:00Z', ...setup } = {}) {
+  const app = await launchTestApp({ time });
+  app.platform.conditions.setState({ forcedPhase });
+  await app.startNight(setup);
+  return app;
+}
+
+const formatTime = (time) => new Date(time).toISOString().slice(11, 16);
+const getSystemAlarm = (app) => app.platform.alarmClock.state.getState();
+const answerAlarm = (app, action) =>
+  app.tracking.answerAlarm({ action, at: app.platform.clock.getTime() });
+
+/** The time of the next ring within three hours, or null. */
+async function waitForRing(app) {
+  const isRinging = () => isAlarmRinging(app.alarm.store.getState());
+  await app.platform.clock.advance(3 * HOUR_MS, isRinging);
+  return isRinging() ? formatTime(app.platform.clock.getTime()) : null;
+}
+
+describe('ringing', () => {
+  it("schedules the window's end with the operating system at Start", async () => {
+    const app = await startNightIn('deep');
+
+    expect(formatTime(getSystemAlarm(app).scheduled.at)).toBe('07:00');
+  });
+
+  it.each(['light', 'awake'])(
+    'rings at the first %s epoch inside the smart window',
+    async (forcedPhase) => {
+      const app = await startNightIn('deep');
+      await app.advanceTo('06:45');
+
+      app.platform.conditions.setState({ forcedPhase });
+
+      expect(await waitForRing(app)).toBe('06:45');
+    },
+  );
+
+  it.each(['deep', 'rem'])(
+    "rings at the window's end after uninterrupted %s sleep",
+    async (phase) => {
+      expect(await waitForRing(await startNightIn(phase))).toBe('07:00');
+    },
+  );
+
+  it('does not ring in the first half of a short session', async () => {
+    const app = await startNightIn('awake', { time: '2025-03-11T14:00Z', wakeTime: '14:30' });
+
+    expect(await waitForRing(app)).toBe('14:15');
+  });
+
+  it('rings with the chosen tone', async () => {
+    const app = await startNightIn('light', { toneId: 'harp' });
+
+    await waitForRing(app);
+
+    expect(getSystemAlarm(app).ringing.toneId).toBe('harp');
+  });
+});
+
+describe('Dismiss', () => {
+  it('at 06:30 leaves nothing to ring at 07:00', async () => {
+    const app = await startNightIn('light');
+    await waitForRing(app);
+
+    await answerAlarm(app, 'dismiss');
+
+    expect(getSystemAlarm(app)).toEqual({ scheduled: null, ringing: null });
+    expect(await waitForRing(app)).toBeNull();
+  });
+
+  it('from the notification stops tracking and asks for the Morning Check-in', async () => {
+    const app = await startNightIn('deep');
+    const sessionId = app.tracking.store.getState().session.id;
+    await waitForRing(app);
+
+    await app.platform.alarmClock.pressNotificationButton({
+      action: 'dismiss',
+      at: app.platform.clock.getTime(),
+    });
+
+    expect(app.tracking.store.getState()).toMatchObject({
+      session: null,
+      checkInSessionId: sessionId,
+    });
+  });
+
+  it("from an earlier night's notification is ignored", async () => {
+    const app = await startNightIn('deep');
+
+    await app.platform.alarmClock.pressNotificationButton({
+      action: 'dismiss',
+      at: Date.parse('2025-03-10T07:00Z'),
+    });
+
+    expect(await waitForRing(app)).toBe('07:00');
+  });
+});
+
+describe('Stop', () => {
+  it('cancels the scheduled alarm', async () => {
+    const app = await startNightIn('deep');
+
+    await app.tracking.stopSession();
+
+    expect(getSystemAlarm(app).scheduled).toBeNull();
+  });
+});
+
+describe('Snooze', () => {
+  it('at 06:55 replaces the 07:00 alarm with one at 07:04, in any phase', async () => {
+    const app = await startNightIn('deep');
+    await app.advanceTo('06:55');
+    app.platform.conditions.setState({ forcedPhase: 'light' });
+    await waitForRing(app);
+
+    await answerAlarm(app, 'snooze');
+
+    expect(formatTime(getSystemAlarm(app).scheduled.at)).toBe('07:04');
+    expect(await waitForRing(app)).toBe('07:04');
+  });
+
+  it('counts a double tap once', async () => {
+    const app = await startNightIn('deep');
+    await waitForRing(app);
+
+    await Promise.all([answerAlarm(app, 'snooze'), answerAlarm(app, 'snooze')]);
+
+    expect(app.alarm.store.getState().alarm.snoozeCount).toBe(1);
+  });
+
+  it('happens by itself after 5 unanswered minutes', async () => {
+    const app = await startNightIn('deep');
+
+    await app.advanceTo('07:06');
+
+    expect(await waitForRing(app)).toBe('07:14');
+  });
+
+  it('is no longer offered after the third, and the last ring continues', async () => {
+    const app = await startNightIn('deep');
+
+    await app.advanceTo('08:30');
+
+    expect(formatTime(app.alarm.store.getState().alarm.ringingSince)).toBe('07:42');
+    expect(getSystemAlarm(app).ringing.snoozeLabel).toBeNull();
+  });
+});
+
+describe('after the process is killed', () => {
+  it('still rings at 07:00', async () => {
+    const app = await startNightIn('deep');
+    await app.platform.clock.advance(HOUR_MS + 10 * SECOND_MS);
+
+    expect(await waitForRing(await app.relaunch())).toBe('07:00');
+  });
+
+  it('is ringing when its notification launches the app', async () => {
+    const app = await (await startNightIn('deep')).relaunch(Date.parse('2025-03-11T07:08Z'));
+
+    await app.platform.clock.advance(10 * SECOND_MS);
+
+    expect(isAlarmRinging(app.alarm.store.getState())).toBe(true);
+  });
+
+  it('is dropped when the phone was off until the afternoon', async () => {
+    const app = await (await startNightIn('deep')).relaunch(Date.parse('2025-03-11T15:00Z'));
+
+    expect(app.alarm.store.getState().alarm).toBeNull();
+  });
+});

@@ -1,0 +1,56 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { PlatformServices } from '@/types/platform';
+import { FILE_DIRECTORIES, SECRET_NAMES } from '@/types/platform/storage';
+
+import { createServices, type Services } from './createServices';
+
+export type RuntimeState =
+  { status: 'starting' } | { status: 'ready'; services: Services } | { status: 'failed' };
+
+/** Owns the services' lifetime. It runs without any screen, as when a notification starts the app. */
+export interface AppRuntime {
+  store: StoreApi<RuntimeState>;
+  start(): Promise<void>;
+  /** Stops everything, erases all local data and starts again as a new install. */
+  deleteAllData(): Promise<void>;
+}
+
+async function eraseStorage(platform: PlatformServices): Promise<void> {
+  await platform.databaseFile.delete();
+  for (const directory of FILE_DIRECTORIES) await platform.fileStore.clear(directory);
+  for (const name of SECRET_NAMES) await platform.secretStore.delete(name);
+  await platform.keyValueStorage.clear();
+}
+
+export function createAppRuntime(platform: PlatformServices): AppRuntime {
+  const store = createStore<RuntimeState>(() => ({ status: 'starting' }));
+
+  async function start(): Promise<void> {
+    store.setState({ status: 'starting' }, true);
+    try {
+      store.setState({ status: 'ready', services: await createServices(platform) }, true);
+    } catch (error) {
+      platform.logger.logError('Creating the services failed.', error);
+      store.setState({ status: 'failed' }, true);
+    }
+  }
+
+  async function deleteAllData(): Promise<void> {
+    const state = store.getState();
+    store.setState({ status: 'starting' }, true);
+    try {
+      if (state.status === 'ready') {
+        await state.services.tracking.stopSession();
+        await state.services.dispose();
+      }
+      await platform.alarmClock.cancel();
+      await platform.notifier.cancelAll();
+      await eraseStorage(platform);
+    } finally {
+      await start();
+    }
+  }
+
+  return { store, start, deleteAllData };
+}

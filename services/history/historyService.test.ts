@@ -1,0 +1,61 @@
+import { buildSleepSession } from '@/dev/testing/builders';
+import { trackSnoringNight } from '@/dev/testing/snoringNight';
+import { launchTestApp } from '@/dev/testing/testApp';
+
+let app;
+beforeEach(async () => {
+  app = await launchTestApp();
+});
+
+it("scores a night's consistency against the nights before it", async () => {
+  await app.history.addSession(
+    buildSleepSession({ start: '2025-03-08T23:40Z', end: '2025-03-09T07:00Z' }),
+    [],
+  );
+  const session = buildSleepSession({ start: '2025-03-10T00:20Z' });
+
+  await app.history.addSession(session, []);
+
+  expect(await app.history.findSession(session.id)).toMatchObject({ consistencyScore: 80 });
+});
+
+it('keeps the date of a night that was recorded in another time zone', async () => {
+  const session = buildSleepSession({
+    start: '2025-03-09T23:00+09:00',
+    end: '2025-03-10T07:00+09:00',
+    timeZone: 'Asia/Tokyo',
+  });
+
+  await app.history.addSession(session, []);
+
+  expect(await app.history.findLatestSleepDay('2025-03-10')).toMatchObject({
+    date: '2025-03-10',
+    bedtimeMinute: 23 * 60,
+  });
+});
+
+it("deletes a session's clip files with it", async () => {
+  const { session } = await trackSnoringNight(app);
+
+  await app.history.deleteSession(session.id);
+
+  expect(await app.platform.fileStore.list('clips')).toEqual([]);
+});
+
+it("takes a deleted snore event out of the night's snore minutes", async () => {
+  const { session, snoreEvents } = await trackSnoringNight(app);
+
+  await app.history.deleteSnoreEvent(snoreEvents[0]);
+
+  expect(await app.history.findSession(session.id)).toMatchObject({ snoreMinutes: 0 });
+});
+
+it('keeps the events when old clips are deleted', async () => {
+  const { session } = await trackSnoringNight(app);
+
+  await app.history.deleteClipsBefore(session.end);
+
+  expect((await app.history.findSessionDetail(session.id)).snoreEvents).toMatchObject([
+    { clip: null },
+  ]);
+});

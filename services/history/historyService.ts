@@ -1,0 +1,139 @@
+import type { EpochRepository } from '@/database/epochRepository';
+import type { SessionRepository } from '@/database/sessionRepository';
+import type { SnoreRepository } from '@/database/snoreRepository';
+import { groupSleepDays, isNap, type SleepDay } from '@/domain/analytics/sleepDays';
+import { computeConsistencyScore } from '@/domain/scores/consistency';
+import { computeQualityScore } from '@/domain/scores/quality';
+import { sumSnoreMinutes } from '@/domain/snoring/snoreEvents';
+import type { HistoryStore } from '@/stores/historyStore';
+import type { Epoch } from '@/types/epoch';
+import type {
+  BreathingPause,
+  CheckIn,
+  EndedSession,
+  PhaseSegment,
+  SnoreEvent,
+} from '@/types/sleep';
+import type { DateRange, LocalDate, Timestamp } from '@/types/time';
+
+import type { ProfileService } from '../profile/profileService';
+import type { SnoreArchive } from '../snoring/snoreArchive';
+
+/** Enough sessions to contain seven nights, even with split sleep and daily naps. */
+const RECENT_SESSION_COUNT = 30;
+
+export interface SessionDetail {
+  session: EndedSession;
+  segments: PhaseSegment[];
+  epochs: Epoch[];
+  snoreEvents: SnoreEvent[];
+  breathingPauses: BreathingPause[];
+}
+
+interface Dependencies {
+  historyStore: HistoryStore;
+  sessionRepository: SessionRepository;
+  epochRepository: EpochRepository;
+  snoreRepository: SnoreRepository;
+  snoreArchive: SnoreArchive;
+  profile: ProfileService;
+}
+
+/** Reads and edits the nights that have ended. */
+export interface HistoryService {
+  store: HistoryStore;
+  findSession(id: string): Promise<EndedSession | null>;
+  findSessionDetail(id: string): Promise<SessionDetail | null>;
+  findLatestSleepDay(lastDate: LocalDate): Promise<SleepDay | null>;
+  /** Finished sessions, naps included, oldest first. */
+  listSessions(range: DateRange): Promise<EndedSession[]>;
+  listSleepDays(range: DateRange): Promise<SleepDay[]>;
+  listSegments(sessionId: string): Promise<PhaseSegment[]>;
+  listSnoreEvents(range: DateRange): Promise<SnoreEvent[]>;
+  /** Stores a tracked, manual or imported session, and gives it its consistency score. */
+  addSession(session: EndedSession, segments: PhaseSegment[]): Promise<void>;
+  saveCheckIn(sessionId: string, checkIn: CheckIn): Promise<void>;
+  deleteSession(id: string): Promise<void>;
+  /** Also takes the event out of the night's snore minutes and quality score. */
+  deleteSnoreEvent(event: SnoreEvent): Promise<void>;
+  /** Deletes audio only; the events and scores stay. */
+  deleteClipsBefore(time: Timestamp): Promise<void>;
+}
+
+export function createHistoryService(dependencies: Dependencies): HistoryService {
+  const {
+    historyStore,
+    sessionRepository,
+    epochRepository,
+    snoreRepository,
+    snoreArchive,
+    profile,
+  } = dependencies;
+  const publishChange = (): void =>
+    historyStore.setState(({ revision }) => ({ revision: revision + 1 }));
+
+  async function scoreConsistency(session: EndedSession): Promise<number | null> {
+    const schedule = profile.getProfile();
+    if (session.state === 'aborted' || isNap(session, schedule)) return null;
+    const recentSessions = await sessionRepository.listLatestFinished(
+      session.sleepDate,
+      RECENT_SESSION_COUNT,
+    );
+    const days = groupSleepDays([...recentSessions, session], schedule);
+    return computeConsistencyScore(days.map((day) => day.bedtimeMinute));
+  }
+
+  return {
+    store: historyStore,
+    findSession: sessionRepository.findEnded,
+    async findSessionDetail(id) {
+      const session = await sessionRepository.findEnded(id);
+      if (session === null) return null;
+      return {
+        session,
+        segments: await sessionRepository.listSegments(id),
+        epochs: await epochRepository.list(id),
+        snoreEvents: await snoreRepository.listEvents(id),
+        breathingPauses: await snoreRepository.listPauses(id),
+      };
+    },
+    async findLatestSleepDay(lastDate) {
+      const sessions = await sessionRepository.listLatestFinished(lastDate, RECENT_SESSION_COUNT);
+      return groupSleepDays(sessions, profile.getProfile()).at(-1) ?? null;
+    },
+    listSessions: sessionRepository.listFinished,
+    listSleepDays: async (range) =>
+      groupSleepDays(await sessionRepository.listFinished(range), profile.getProfile()),
+    listSegments: sessionRepository.listSegments,
+    listSnoreEvents: snoreRepository.listEventsInRange,
+    async addSession(session, segments) {
+      const consistencyScore = await scoreConsistency(session);
+      await sessionRepository.save({ ...session, consistencyScore }, segments);
+      publishChange();
+    },
+    async saveCheckIn(sessionId, checkIn) {
+      await sessionRepository.saveCheckIn(sessionId, checkIn);
+      publishChange();
+    },
+    async deleteSession(id) {
+      await snoreArchive.deleteClips(await snoreRepository.listEvents(id));
+      await sessionRepository.delete(id);
+      publishChange();
+    },
+    async deleteSnoreEvent(event) {
+      await snoreArchive.deleteClips([event]);
+      await snoreRepository.deleteEvent(event.id);
+      const snoreMinutes = sumSnoreMinutes(await snoreRepository.listEvents(event.sessionId));
+      const session = await sessionRepository.findEnded(event.sessionId);
+      if (session) {
+        const qualityScore = computeQualityScore({ ...session, snoreMinutes });
+        await sessionRepository.save({ ...session, snoreMinutes, qualityScore });
+      }
+      publishChange();
+    },
+    async deleteClipsBefore(time) {
+      await snoreArchive.deleteClips(await snoreRepository.listEventsWithClipBefore(time));
+      publishChange();
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { createSnoreRepository } from '@/database/snoreRepository';
+import { buildSleepSession } from '@/dev/testing/builders';
+import { launchTestApp } from '@/dev/testing/testApp';
+
+import { createClipFiles } from './clipFiles';
+import { createSnoreArchive } from './snoreArchive';
+
+const SESSION = buildSleepSession();
+
+let app;
+let archive;
+beforeEach(async () => {
+  app = await launchTestApp();
+  await app.history.addSession(SESSION, []);
+  archive = createSnoreArchive({
+    ...app.platform,
+    snoreRepository: createSnoreRepository(app.database),
+    clipFiles: createClipFiles(app.platform),
+  });
+});
+
+const addEvent = (peakDb) =>
+  archive.addEvent(SESSION, {
+    startSec: peakDb,
+    durationSec: 20,
+    peakDb,
+    clipSamples: new Int16Array(160).fill(100),
+  });
+const listEvents = async () => (await app.history.findSessionDetail(SESSION.id)).snoreEvents;
+
+it('keeps clips for the loudest 100 events only', async () => {
+  for (const peakDb of [41, ...Array(99).fill(50), 60, 40]) await addEvent(peakDb);
+
+  const eventsWithoutClip = (await listEvents()).filter(({ clip }) => clip === null);
+  expect(eventsWithoutClip.map(({ peakDb }) => peakDb)).toEqual([40, 41]);
+  expect(await app.platform.fileStore.list('clips')).toHaveLength(100);
+});
+
+it('stores a clip encrypted', async () => {
+  await addEvent(50);
+
+  const [{ clip }] = await listEvents();
+  const storedBytes = await app.platform.fileStore.read({
+    directory: 'clips',
+    name: clip.fileName,
+  });
+  const decryptedBytes = await createClipFiles(app.platform).read(clip.fileName);
+  expect(Buffer.from(storedBytes).includes('WAVE')).toBe(false);
+  expect(Buffer.from(decryptedBytes).includes('WAVE')).toBe(true);
+});
+
+it('loses the clip but keeps the event when the disk is full', async () => {
+  jest.spyOn(app.platform.fileStore, 'write').mockRejectedValue(new Error('ENOSPC'));
+
+  await addEvent(50);
+
+  expect(await listEvents()).toMatchObject([{ peakDb: 50, clip: null }]);
+});

@@ -1,0 +1,54 @@
+import { launchTestApp } from '@/dev/testing/testApp';
+
+let app;
+let sessionId;
+beforeEach(async () => {
+  app = await launchTestApp({ time: '2025-03-10T23:00Z' });
+  sessionId = await app.startNight({ isSnoreRecordingOn: true });
+});
+
+async function stopAt(time) {
+  await app.advanceTo(time);
+  await app.tracking.stopSession();
+  return app.history.findSession(sessionId);
+}
+
+it('rates zero samples from 23:01 as insufficient, with no pauses', async () => {
+  app.platform.conditions.setState({ roomSound: 'snoring' });
+  await app.advanceTo('23:01');
+
+  app.platform.conditions.setState({ roomSound: 'zeros' });
+
+  expect(await stopAt('02:30')).toMatchObject({
+    apneaRisk: 'insufficient',
+    breathingPauseCount: 0,
+  });
+});
+
+it("counts no usable audio and no room noise during the app's playback", async () => {
+  app.platform.conditions.setState({ roomSound: 'noise' });
+
+  app.platform.audioOutput.createPlayer({ assetId: 1 }, { isLooping: true }).play();
+
+  expect(await stopAt('23:20')).toMatchObject({ usableAudioMinutes: 0, noiseDbAvg: null });
+});
+
+it('dates snoring correctly after a call has interrupted the microphone', async () => {
+  app.platform.conditions.setState({ roomSound: 'noSamples' });
+  await app.advanceTo('23:15');
+  app.platform.conditions.setState({ roomSound: 'snoring' });
+
+  await stopAt('23:16');
+
+  const [event] = (await app.history.findSessionDetail(sessionId)).snoreEvents;
+  expect(new Date(event.start).toISOString()).toMatch(/T23:15/);
+});
+
+it('stores the epochs of a failed write once the database recovers', async () => {
+  await app.database.query('PRAGMA query_only = ON');
+  await app.advanceTo('23:05');
+
+  await app.database.query('PRAGMA query_only = OFF');
+
+  expect(await stopAt('23:20')).toMatchObject({ inBedMinutes: 20, gapMinutes: 0 });
+});
