@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_SESSION_HOURS } from '@/domain/tracking/sessionLifecycle';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useHistoryQuery } from '@/hooks/useHistoryQuery';
+import { useServices } from '@/hooks/useServices';
+import { APNEA_HISTORY_DAY_COUNT, type NoticeDetail } from '@/services/history/noticeService';
+
+import { Banner } from '../ui/Banner';
+
+export function NoticeList(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatTime } = useFormatter();
+  const { notices } = useServices();
+  const query = useHistoryQuery(['notices'], notices.listNotices);
+  const dismissal = useMutation({
+    mutationFn: notices.dismissNotice,
+    onSuccess: () => query.refetch(),
+  });
+
+  function buildMessage({ type, session, elevatedNightCount }: NoticeDetail): string {
+    if (type === 'apneaElevated') {
+      return t('home.notices.apneaElevated.message', {
+        count: elevatedNightCount,
+        dayCount: APNEA_HISTORY_DAY_COUNT,
+      });
+    }
+    return t(`home.notices.${type}.message`, {
+      time: formatTime(session.end, session.timeZone),
+      hours: MAX_SESSION_HOURS,
+    });
+  }
+
+  return query.data?.map((notice) => (
+    <Banner
+      key={notice.type}
+      icon={notice.type === 'apneaElevated' ? 'pulse' : 'alert-circle-outline'}
+      title={t(`home.notices.${notice.type}.title`)}
+      message={buildMessage(notice)}
+      action={{
+        label: t('home.notices.viewNight'),
+        onPress: () => router.navigate(`/session/${notice.session.id}`),
+      }}
+      onDismiss={() => dismissal.mutate(notice.type)}
+    />
+  ));
+}

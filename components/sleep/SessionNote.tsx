@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import type { EndedSession } from '@/types/sleep';
+
+import { Banner } from '../ui/Banner';
+
+const NOTABLE_GAP_MINUTES = 20;
+
+/** The one most important thing to know about how this night was measured. */
+export function SessionNote({ session }: { session: EndedSession }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const storeName = useServices().platform.healthStore.name;
+
+  if (session.source === 'manual') {
+    return <Banner tone="info" icon="create-outline" message={t('sleep.notes.manual')} />;
+  }
+  if (session.source === 'healthStore') {
+    const message = t('sleep.notes.imported', { source: session.sourceName, storeName });
+    return <Banner tone="info" icon="heart-outline" message={message} />;
+  }
+  if (session.signalQuality === 'none') {
+    return <Banner icon="bed-outline" message={t('sleep.notes.noMovement')} />;
+  }
+  if (session.isInterrupted) {
+    return <Banner icon="alert-circle-outline" message={t('sleep.notes.interrupted')} />;
+  }
+  if (session.signalQuality === 'weak') {
+    return <Banner icon="bed-outline" message={t('sleep.notes.weakSignal')} />;
+  }
+  if (session.gapMinutes >= NOTABLE_GAP_MINUTES) {
+    const message = t('sleep.notes.gaps', { duration: formatDuration(session.gapMinutes) });
+    return <Banner icon="alert-circle-outline" message={message} />;
+  }
+  return null;
+}

@@ -1,0 +1,80 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listClipsLoudestFirst, summarizeSnoringByPhase } from '@/domain/snoring/snoreEvents';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { SessionDetail } from '@/services/history/historyService';
+
+import { SnoreClipRow } from './SnoreClipRow';
+import { PhaseLabel } from '../sleep/PhaseLabel';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { ListRow } from '../ui/ListRow';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+const FEATURED_CLIP_COUNT = 3;
+
+export function SnoringCard({ session, segments, snoreEvents }: SessionDetail): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatDuration } = useFormatter();
+
+  if (session.snoreMinutes === null) {
+    const reason = session.isSnoreDetectionOn ? 'inaudible' : 'off';
+    return (
+      <Card>
+        <ListRow
+          icon="mic-off-outline"
+          title={t(`snoring.${reason}.title`)}
+          subtitle={t(`snoring.${reason}.message`)}
+        />
+      </Card>
+    );
+  }
+  if (snoreEvents.length === 0) {
+    return (
+      <Card>
+        <ListRow
+          icon="mic-outline"
+          title={t('snoring.none.title')}
+          subtitle={t('snoring.none.message')}
+        />
+      </Card>
+    );
+  }
+
+  const formatSnoreMinutes = (minutes: number): string => formatDuration(Math.max(1, minutes));
+  const recordedEvents = listClipsLoudestFirst(snoreEvents);
+  return (
+    <Card
+      title={t('snoring.titleWithDuration', { duration: formatSnoreMinutes(session.snoreMinutes) })}
+    >
+      {summarizeSnoringByPhase(snoreEvents, segments).map(({ phase, minutes, peakDb }) => (
+        <Row key={phase} accessible justify="space-between" gap="sm">
+          <PhaseLabel phase={phase} />
+          <Text variant="caption">
+            {t('snoring.phaseSummary', {
+              duration: formatSnoreMinutes(minutes),
+              decibels: Math.round(peakDb),
+            })}
+          </Text>
+        </Row>
+      ))}
+      {recordedEvents.length > 0 && <Divider />}
+      {recordedEvents.slice(0, FEATURED_CLIP_COUNT).map((event) => (
+        <SnoreClipRow key={event.id} event={event} timeZone={session.timeZone} />
+      ))}
+      {recordedEvents.length > FEATURED_CLIP_COUNT && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('snoring.clips.all', { count: recordedEvents.length })}
+          onPress={() => router.navigate(`/session/${session.id}/clips`)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useHaptics } from '@/hooks/useHaptics';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  /** For controls that select or toggle something. */
+  hasHaptics?: boolean;
+  onPress(): void;
+}
+
+/** The base of every control: a button role, with pressed and disabled states. */
+export function Touchable({ style, hasHaptics, onPress, ...props }: TouchableProps): ReactNode {
+  const playHaptic = useHaptics();
+
+  function handlePress(): void {
+    if (hasHaptics) playHaptic('selection');
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: 0.7 },
+        props.disabled && { opacity: 0.45 },
+      ]}
+      onPress={handlePress}
+      {...props}
+    />
+  );
+}
