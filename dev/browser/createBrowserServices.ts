@@ -1,0 +1,47 @@
+import { version } from '@/package.json';
+import { createAppLifecycle } from '@/platform/appLifecycle';
+import { createCipher } from '@/platform/cipher';
+import { createDeviceLocale } from '@/platform/deviceLocale';
+import { createLogger } from '@/platform/logger';
+import { toSqlConnection } from '@/platform/sqliteConnection';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { del, get, keys, set } from 'idb-keyval';
+
+import { startAlarmSound } from './alarmSound';
+import { createBrowserAudioOutput } from './browserAudioOutput';
+import { createBrowserClock } from './browserClock';
+import { createBrowserState } from './browserState';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+
+const DATABASE_NAME = 'moonwake.db';
+
+export function createBrowserServices(): FakeServices {
+  const clock = createBrowserClock();
+  const logger = createLogger();
+  const services = createFakeServices({
+    clock,
+    logger,
+    appLifecycle: createAppLifecycle(),
+    audioOutput: createBrowserAudioOutput(clock, logger),
+    blobStorage: { get, set, delete: del, listPaths: keys<string> },
+    cipher: createCipher(),
+    configuration: {
+      apiUrl:
+        localStorage.getItem('phone.apiUrl') ??
+        process.env.EXPO_PUBLIC_API_URL ??
+        `http://${location.hostname}:4000`,
+      supportEmail: 'support@moonwake.test',
+      version,
+    },
+    createState: createBrowserState,
+    // The browser's SQLite has no SQLCipher.
+    databaseFile: {
+      open: async () => toSqlConnection(await openDatabaseAsync(DATABASE_NAME)),
+      delete: () => deleteDatabaseAsync(DATABASE_NAME),
+    },
+    deviceLocale: createDeviceLocale(),
+    sendRequest: (request) => fetch(request),
+  });
+  startAlarmSound(services);
+  return services;
+}

@@ -1,0 +1,40 @@
+import path from 'node:path';
+
+import { createInstance, type TFunction } from 'i18next';
+
+import { RESOURCES } from '@/i18n/resources';
+
+import { test as phoneTest } from '../support/fixtures';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const SETTLE_MS = 600;
+
+interface CaptureFixtures {
+  /** Translates into the project's language, so that one script serves every language. */
+  t: TFunction;
+  /** Saves `screenshots/<project>/<name>.png`. `height` shows a long screen whole. */
+  capture(name: string, options?: { height?: number }): Promise<void>;
+}
+
+export const test = phoneTest.extend<CaptureFixtures>({
+  async t({ locale }, runTest) {
+    const options = {
+      resources: RESOURCES,
+      lng: locale,
+      fallbackLng: 'en',
+      interpolation: { escapeValue: false },
+    };
+    await runTest(await createInstance().init(options));
+  },
+  async capture({ page, viewport }, runTest, { project }) {
+    await runTest(async (name, options) => {
+      await page.setViewportSize({ ...viewport, ...options });
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
+        style: '[aria-label="Dev menu"] { display: none }',
+      });
+      await page.setViewportSize(viewport);
+    });
+  },
+});

@@ -1,0 +1,5 @@
+// Not the ports of `npm run dev`, so that the tests can run beside it.
+export const APP_PORT = Number(process.env.E2E_PORT ?? 4310);
+export const API_PORT = APP_PORT + 1;
+export const APP_URL = `http://localhost:${APP_PORT}`;
+export const API_URL = `http://localhost:${API_PORT}`;
