@@ -4,19 +4,19 @@ import { isClash, listHeldPitches, listSupportPitches, OCTAVE, type PitchRange }
 import type { ChordSpan, MelodyNote } from './notation';
 
 const VOICE_COUNT = 4;
-const LOWEST_PITCH = 48;
-const RANGE_SEMITONES = 27;
-const CENTER_OFFSET_SEMITONES = 11;
+const LOWEST_PITCH = 50;
+const RANGE_SEMITONES = 26;
+const CENTER_OFFSET_SEMITONES = 9;
 /** Seconds whose lower note is below G3 sound muddy. */
 const LOWEST_SECOND_PITCH = 55;
-const MAX_GAP_SEMITONES = 7;
+const MAX_GAP_SEMITONES = 6;
 /** The cost of omitting the root, third, fifth and seventh, then each extension. */
 const OMISSION_COSTS = [8, 24, 6, 14, 8, 8, 8];
 const COSTS = {
   omittedBassNote: 2,
   clash: 16,
   muddySecond: 10,
-  wideGap: 4,
+  wideGap: 3,
   aboveMelody: 6,
   offCenter: 2,
 };
@@ -39,7 +39,7 @@ function computeSpacingCost(pitches: number[]): number {
     const gap = pitches[index + 1] - pitch;
     if (pitches.some((other) => other > pitch && isClash(pitch, other))) return COSTS.clash;
     if (gap <= 2 && pitch < LOWEST_SECOND_PITCH) return COSTS.muddySecond;
-    return gap > MAX_GAP_SEMITONES ? COSTS.wideGap : 0;
+    return COSTS.wideGap * Math.max(0, gap - MAX_GAP_SEMITONES);
   });
   return sum(costs);
 }
