@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
-import { HOUR_MS, SECOND_MS } from '@/domain/time/units';
+import { ALARM_EXPIRY_MS } from '@/domain/alarm/smartAlarm';
+import { SECOND_MS } from '@/domain/time/units';
 import { alarmClockModule, type NativeAlarmPresentation } from '@/modules/alarm-clock';
 import type { AlarmProblem } from '@/types/alarm';
 import type {
@@ -14,7 +15,6 @@ import type { Unsubscribe } from '@/types/platform/system';
 import { getNotificationPermission, requestNotificationPermission } from './notificationPermission';
 
 const FADE_IN_MS = 30 * SECOND_MS;
-const MAX_DELAY_AFTER_RESTART_MS = 3 * HOUR_MS;
 const MINIMUM_VOLUME_FRACTION = 0.3;
 
 function toNativePresentation({ toneId, ...text }: AlarmPresentation): NativeAlarmPresentation {
@@ -48,7 +48,7 @@ export function createAlarmClock(): AlarmClock {
     // A snooze that is delivered late has already elapsed, and its alarm must keep ringing.
     if (at <= Date.now()) return ringOrDefer(presentation);
     deferredRing = null;
-    const timing = { atMs: at, snoozeDurationMs, maxDelayMs: MAX_DELAY_AFTER_RESTART_MS };
+    const timing = { atMs: at, snoozeDurationMs, maxDelayMs: ALARM_EXPIRY_MS };
     return alarmClockModule.schedule(toNativePresentation(presentation), timing);
   }
 

@@ -19,6 +19,7 @@ import { startLiveStatusUpdates } from './tracking/liveStatusUpdater';
 import { createRecorder } from './tracking/recorder';
 import { createSessionFinalizer, type SessionFinalizer } from './tracking/sessionFinalizer';
 import { createTrackingService, type TrackingService } from './tracking/trackingService';
+import { startWatchSync } from './watch/watchSync';
 
 export interface SleepServices {
   alarm: AlarmService;
@@ -57,6 +58,7 @@ export async function createSleepServices(core: CoreServices): Promise<SleepServ
 
   onDispose(startLiveStatusUpdates(dependencies));
   onDispose(startBatteryMonitor(dependencies));
+  onDispose(startWatchSync({ ...dependencies, answerAlarm: tracking.answerAlarm }));
   onDispose(tracking.dispose);
 
   return {

@@ -11,8 +11,22 @@ const NAVIGATION_THEME = {
 const FULL_SCREEN_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const;
 
-const PUSHED_ROUTES = ['session/[id]/index', 'session/[id]/clips', '+not-found'];
-const MODAL_ROUTES = ['setup'];
+const PUSHED_ROUTES = [
+  'session/[id]/index',
+  'session/[id]/clips',
+  'add-night',
+  'breathing',
+  'collection',
+  'downloads',
+  'export',
+  'legal/[page]',
+  'mixes',
+  'reader/[id]',
+  'search',
+  'settings',
+  '+not-found',
+];
+const MODAL_ROUTES = ['mixer', 'paywall', 'player/[id]', 'setup', 'sign-in'];
 
 /** Each mode has its own routes, so no swipe, back button or link leaves Tracking or Alarm. */
 export function RootNavigator(): ReactNode {

@@ -45,7 +45,11 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -54,5 +58,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.xl },
   halo: { borderRadius: radii.pill, boxShadow: `0 0 56px ${colors.primaryGlow}` },
   image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: IMAGE_SIZE / 2 },
+  action: { minWidth: 200 },
   badge: { position: 'absolute', right: 0, bottom: 0 },
 });

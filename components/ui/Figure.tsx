@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
 
-import { typography, type ColorName } from '@/theme';
+import { colors, fontFamilies, type ColorName } from '@/theme';
 
 import { Text } from './Text';
 
 const NUMBER_PATTERN = /(\d+(?:[:.,]\d+)*)/;
+const UNIT_STYLE = { fontFamily: fontFamilies.medium, fontSize: 20, letterSpacing: 0 };
 
 interface FigureProps {
   /** Formatted text, such as "8 h 15 min" or "6:45 AM". */
@@ -21,22 +23,15 @@ export function Figure({
   color = 'text',
   unitColor = 'textMuted',
 }: FigureProps): ReactNode {
-  const unitStyle = { lineHeight: typography[variant].lineHeight };
   return (
     <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
       {text.split(NUMBER_PATTERN).map((part, index) =>
         NUMBER_PATTERN.test(part) ? (
           part
         ) : (
-          <Text
-            key={index}
-            variant="titleSmall"
-            color={unitColor}
-            maxFontSizeMultiplier={1}
-            style={unitStyle}
-          >
+          <NativeText key={index} style={[UNIT_STYLE, { color: colors[unitColor] }]}>
             {part}
-          </Text>
+          </NativeText>
         ),
       )}
     </Text>

@@ -4,6 +4,7 @@ import { createCipher } from '@/platform/cipher';
 import { createDeviceLocale } from '@/platform/deviceLocale';
 import { createLogger } from '@/platform/logger';
 import { toSqlConnection } from '@/platform/sqliteConnection';
+import type { SqlConnection } from '@/types/platform/storage';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { del, get, keys, set } from 'idb-keyval';
 
@@ -14,6 +15,13 @@ import { createBrowserState } from './browserState';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 
 const DATABASE_NAME = 'moonwake.db';
+
+/** Unencrypted, as the browser's SQLite has no SQLCipher, and unjournaled, to run nights quickly. */
+async function openBrowserDatabase(): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(DATABASE_NAME);
+  await database.execAsync('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
+  return toSqlConnection(database);
+}
 
 export function createBrowserServices(): FakeServices {
   const clock = createBrowserClock();
@@ -34,9 +42,8 @@ export function createBrowserServices(): FakeServices {
       version,
     },
     createState: createBrowserState,
-    // The browser's SQLite has no SQLCipher.
     databaseFile: {
-      open: async () => toSqlConnection(await openDatabaseAsync(DATABASE_NAME)),
+      open: openBrowserDatabase,
       delete: () => deleteDatabaseAsync(DATABASE_NAME),
     },
     deviceLocale: createDeviceLocale(),

@@ -25,6 +25,7 @@ import {
   type FakeSecretStore,
 } from './fakeStorage';
 import { createFakeUrlOpener, type FakeUrlOpener } from './fakeUrlOpener';
+import { createFakeWatchLink, type FakeWatchLink } from './fakeWatchLink';
 import { DEFAULT_CONDITIONS, type PhoneConditions } from './phoneConditions';
 
 type HostService =
@@ -59,6 +60,7 @@ export interface FakeServices extends PlatformServices {
   secretStore: FakeSecretStore;
   speechSynthesizer: FakeSpeechSynthesizer;
   urlOpener: FakeUrlOpener;
+  watchLink: FakeWatchLink;
 }
 
 function createForceableClassifier(conditions: StoreApi<PhoneConditions>): LivePhaseClassifier {
@@ -111,6 +113,7 @@ export function createFakeServices({ blobStorage, createState, ...host }: FakeHo
     notifier: createFakeNotifier(createState, permissions),
     speechSynthesizer: createFakeSpeechSynthesizer(context),
     urlOpener: createFakeUrlOpener(),
+    watchLink: createFakeWatchLink(),
     createLivePhaseClassifier: () => createForceableClassifier(conditions),
     createUuid: () => createUuid(),
   };

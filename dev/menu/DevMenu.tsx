@@ -5,8 +5,11 @@ import { colors, layout, radii, spacing } from '@/theme';
 import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
+import { AccountSection } from './AccountSection';
+import { HealthSection } from './HealthSection';
 import { NightSection } from './NightSection';
 import { PhoneSection } from './PhoneSection';
+import { PlaybackSection } from './PlaybackSection';
 import type { DevControls } from '../devControls';
 
 /** Opens from a handle that stays within the right screen margin. */
@@ -34,7 +37,10 @@ export function DevMenu({ controls }: { controls: DevControls }): ReactNode {
       </Row>
       <ScrollView contentContainerStyle={styles.content}>
         <NightSection controls={controls} onClose={close} />
+        <AccountSection controls={controls} />
         <PhoneSection fakes={controls.fakes} />
+        <PlaybackSection controls={controls} />
+        <HealthSection controls={controls} />
       </ScrollView>
     </View>
   );

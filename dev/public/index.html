@@ -20,6 +20,7 @@
         overflow: hidden;
         background: #0b0f19;
         transform: translateZ(0);
+        text-rendering: geometricPrecision;
       }
       #root {
         display: flex;

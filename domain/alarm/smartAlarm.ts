@@ -9,7 +9,7 @@ import { findNextOccurrence } from '../time/zonedTime';
 export const SNOOZE_MINUTES = 9;
 const MAX_SNOOZE_COUNT = 3;
 const UNANSWERED_TIMEOUT_MS = 5 * MINUTE_MS;
-const EXPIRY_MS = 3 * HOUR_MS;
+export const ALARM_EXPIRY_MS = 3 * HOUR_MS;
 
 /** The smart window covers at most the second half of the session. */
 export function planAlarmWindow(
@@ -56,5 +56,5 @@ export function advanceAlarm(alarm: Alarm, time: Timestamp, phase: Phase | null)
 
 /** True for an alarm that passed hours ago, for example while the phone was off. */
 export function hasAlarmExpired(alarm: Alarm, time: Timestamp): boolean {
-  return time - alarm.ringAt > EXPIRY_MS;
+  return time - alarm.ringAt > ALARM_EXPIRY_MS;
 }

@@ -19,6 +19,7 @@ import type {
   Permissions,
 } from './system';
 import type { BackgroundExecution, LiveStatus, Microphone, MotionSensor } from './tracking';
+import type { WatchLink } from './watch';
 
 export interface AppConfiguration {
   /** The server's address, without a trailing slash. */
@@ -55,6 +56,7 @@ export interface PlatformServices {
   secretStore: SecretStore;
   speechSynthesizer: SpeechSynthesizer;
   urlOpener: UrlOpener;
+  watchLink: WatchLink;
   createLivePhaseClassifier(): LivePhaseClassifier;
   createUuid(): string;
   sendRequest(request: Request): Promise<Response>;

@@ -1,0 +1,1 @@
+export const CREATE_LIBRARY_TABLES = 'SELECT 1';

@@ -1,0 +1,1 @@
+export const CREATE_MIX_TABLES = 'SELECT 1';

@@ -1,0 +1,1 @@
+export const CREATE_COACHING_TABLES = 'SELECT 1';

@@ -1,0 +1,1 @@
+export const CREATE_HEALTH_SYNC_TABLES = 'SELECT 1';
