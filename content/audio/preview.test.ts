@@ -11,3 +11,9 @@ test('cuts 10 s that fade in and out', () => {
   expect(measurePeak(preview, 40_000, 40_010)).toBeCloseTo(1);
   expect(measurePeak(preview, 79_990)).toBeLessThan(0.01);
 });
+
+test('includes the loudest event', () => {
+  const audio = buildTone({ durationSec: 60, sampleRate: 8000 });
+  audio.left.fill(0.5, 400_000, 416_000);
+  expect(measurePeak(cutPreview(audio))).toBe(0.5);
+});

@@ -1,19 +1,28 @@
 import { EncodedAudioPacketSource, EncodedPacketSink } from 'mediabunny';
 
 import { createM4aFormat, muxAudio } from './encoding';
+import { measurePower } from './levels';
 import { readM4aTrack } from './m4aInput';
 import type { StereoAudio } from '../pack/types';
 
 const PREVIEW_SEC = 10;
 const FADE_IN_SEC = 0.2;
 const FADE_OUT_SEC = 1;
-/** Skips the introduction of a piece. */
-const START_FRACTION = 0.25;
+
+/** The loudest excerpt skips the introduction of a piece and includes rare events such as thunder. */
+function findLoudestStartFrame({ left, sampleRate }: StereoAudio, frameCount: number): number {
+  const powers: number[] = [];
+  for (let start = 0; start + frameCount <= left.length; start += sampleRate) {
+    powers.push(measurePower(left.subarray(start, start + frameCount)));
+  }
+  return powers.indexOf(Math.max(...powers)) * sampleRate;
+}
 
 /** Returns an excerpt of at most `PREVIEW_SEC` that fades in and out. */
-export function cutPreview({ left, right, sampleRate }: StereoAudio): StereoAudio {
+export function cutPreview(audio: StereoAudio): StereoAudio {
+  const { left, right, sampleRate } = audio;
   const frameCount = Math.min(PREVIEW_SEC * sampleRate, left.length);
-  const startFrame = Math.floor((left.length - frameCount) * START_FRACTION);
+  const startFrame = findLoudestStartFrame(audio, frameCount);
   const cutChannel = (samples: Float32Array): Float32Array =>
     samples.subarray(startFrame, startFrame + frameCount).map((sample, index) => {
       const fadeIn = index / (FADE_IN_SEC * sampleRate);

@@ -14,7 +14,7 @@ export const FIRE_SOUNDS: SoundTable = {
     mix: { lowFlames: 0, crackle: -8, logPops: -11, sapHiss: -20 },
     durationSec: 40,
   },
-  embers: { icon: 'sparkles', isFree: true, mix: { emberTicks: -1, roomTone: 0, sapHiss: -13 } },
+  embers: { icon: 'sparkles', isFree: true, mix: { emberTicks: 0, roomTone: -5, sapHiss: -13 } },
   'wood-stove': {
     icon: 'home',
     isFree: true,

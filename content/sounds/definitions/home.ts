@@ -5,7 +5,7 @@ export const HOME_SOUNDS: SoundTable = {
   'box-fan': { icon: 'aperture', isFree: true, mix: { boxFan: 0 } },
   'air-conditioner': { icon: 'snow', isFree: true, mix: { airConditioner: 0, airNoise: -13 } },
   dryer: { icon: 'shirt', isFree: true, mix: { tumblingLaundry: 0, ductAir: -1, metalTicks: -15 } },
-  clock: { icon: 'time', isFree: true, mix: { wallClock: 0, roomTone: -1 } },
+  clock: { icon: 'time', isFree: true, mix: { wallClock: 0, roomTone: -7 } },
   'ceiling-fan': { icon: 'aperture', mix: { ceilingFan: 0 } },
   'oscillating-fan': { icon: 'sync', mix: { oscillatingFan: 0 } },
   'air-purifier': { icon: 'leaf', mix: { airPurifier: 0 } },
@@ -15,8 +15,8 @@ export const HOME_SOUNDS: SoundTable = {
   'hair-dryer': { icon: 'flash', mix: { hairDryer: 0, bassNoise: -8 } },
   vacuum: { icon: 'home', mix: { vacuumCleaner: 0 }, lowpassHz: 2400, reverb: ROOM },
   shower: { icon: 'water', mix: { showerSpray: 0, splashes: -7, downspout: -11 } },
-  'grandfather-clock': { icon: 'time', mix: { pendulumClock: 0, roomTone: -3 } },
-  'pocket-watch': { icon: 'stopwatch', mix: { pocketWatch: 0, roomTone: -3 } },
+  'grandfather-clock': { icon: 'time', mix: { pendulumClock: 0, roomTone: -9 } },
+  'pocket-watch': { icon: 'stopwatch', mix: { pocketWatch: 0, roomTone: -7 } },
   'clock-shop': {
     icon: 'alarm',
     mix: { wallClock: -1, pendulumClock: 0, pocketWatch: -3, roomTone: -3 },
@@ -30,7 +30,7 @@ export const HOME_SOUNDS: SoundTable = {
   'frying-pan': { icon: 'egg', mix: { sizzle: 0, extractorFan: -9 } },
   computer: { icon: 'desktop', mix: { computerFans: 0, compressorHum: -12 } },
   'sewing-machine': { icon: 'cut', mix: { sewingNeedle: 0, roomTone: -6 } },
-  'rocking-chair': { icon: 'bed', mix: { rockingCreaks: -1, roomTone: 0 } },
+  'rocking-chair': { icon: 'bed', mix: { rockingCreaks: 0, roomTone: -6 } },
   'coffee-maker': {
     icon: 'cafe',
     mix: { bottleSloshes: -2, sapHiss: -6, thawDrips: -7, roomTone: -2 },

@@ -52,7 +52,11 @@ export const OCEAN_SOUNDS: SoundTable = {
   },
   foghorn: { icon: 'cloud', mix: { farSurf: 0, hullSlaps: -6, foghorn: -2 }, durationSec: 48 },
   'coral-reef': { icon: 'fish', mix: { underwaterSwell: 0, shrimp: -7, airStone: -16 } },
-  'rain-at-sea': { icon: 'rainy', mix: { bigSurf: 0, lakeDrops: -3 }, durationSec: 48 },
+  'rain-at-sea': {
+    icon: 'rainy',
+    mix: { farSurf: 0, hullSlaps: -5, lakeDrops: -1, denseDrops: -4 },
+    durationSec: 48,
+  },
   'night-beach': {
     icon: 'cloudy-night',
     mix: { slowSurf: 0, fieldCrickets: -9 },

@@ -10,7 +10,7 @@ export const RAIN_SOUNDS: SoundTable = {
   },
   steady: { icon: 'rainy', isFree: true, mix: { denseDrops: 0, distantRain: -1, leafDrops: -8 } },
   tent: { icon: 'triangle', isFree: true, mix: { tentFabric: 0, distantRain: -6 } },
-  window: { icon: 'grid', isFree: true, mix: { windowPane: -2, distantRain: 0, lightDrops: -12 } },
+  window: { icon: 'grid', isFree: true, mix: { windowPane: 0, distantRain: 0, lightDrops: -12 } },
   'distant-thunder': {
     icon: 'thunderstorm',
     isFree: true,
@@ -45,7 +45,7 @@ export const RAIN_SOUNDS: SoundTable = {
   city: { icon: 'business', mix: { wetTires: 0, lightDrops: -2, cityHum: -1 }, durationSec: 48 },
   'summer-night': {
     icon: 'cloudy-night',
-    mix: { leafDrops: -2, distantRain: 0, treeCrickets: -5 },
+    mix: { leafDrops: 0, distantRain: -4, treeCrickets: -3, fieldCrickets: -8 },
   },
   spring: { icon: 'flower', mix: { lightDrops: 0, mist: -3, blackbirds: -5 }, durationSec: 48 },
   monsoon: { icon: 'rainy', mix: { heavyDrops: -1, rainSheets: 0, downspout: -5, tinRoof: -7 } },

@@ -40,7 +40,7 @@ export const TRAVEL_SOUNDS: SoundTable = {
     reverb: TILED_ROOM,
   },
   tram: { icon: 'subway', mix: { tramJoints: 0, railResonance: -6, cityHum: -1 } },
-  'rainy-drive': { icon: 'car', mix: { roadNoise: 0, wipers: -5, carRoof: -5, rainWash: -7 } },
+  'rainy-drive': { icon: 'car', mix: { roadNoise: 0, wipers: -2, carRoof: -3, rainWash: -8 } },
   'gravel-road': { icon: 'car', mix: { gravelUnderTires: -1, roadNoise: 0 } },
   'long-bridge': { icon: 'car-sport', mix: { roadJoints: 0, tireHum: -2, roadNoise: -3 } },
   tunnel: {

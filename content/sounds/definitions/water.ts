@@ -5,12 +5,16 @@ export const WATER_SOUNDS: SoundTable = {
   brook: { icon: 'water', isFree: true, mix: { brook: 0, riverFlow: -11 } },
   river: { icon: 'water', isFree: true, mix: { riverFlow: 0, gurgle: -12 } },
   waterfall: { icon: 'water', isFree: true, mix: { waterfall: 0, creek: -12 } },
-  fountain: { icon: 'flower', isFree: true, mix: { splashes: -1, puddle: -2, creek: 0 } },
+  fountain: {
+    icon: 'flower',
+    isFree: true,
+    mix: { splashes: -1, puddle: -2, creek: 0, distantRain: -9 },
+  },
   'mountain-creek': { icon: 'triangle', mix: { creek: 0, rapids: -9 } },
   trickle: { icon: 'eyedrop', mix: { trickle: 0, stillAir: -10 } },
   rapids: { icon: 'boat', mix: { rapids: 0 } },
   lake: { icon: 'water', mix: { lapping: 0, stillAir: -11 } },
-  'cave-drips': { icon: 'moon', mix: { slowDrips: 0, roomTone: -3, thawDrips: -12 }, reverb: CAVE },
+  'cave-drips': { icon: 'moon', mix: { slowDrips: 0, roomTone: -7, thawDrips: -12 }, reverb: CAVE },
   underground: {
     icon: 'moon',
     mix: { gurgle: 0, brook: -4, rumble: -9 },

@@ -23,7 +23,7 @@ export const HOME_PARTS = {
     motion: createSwell(8, 0.6),
     panPeriodSec: 16,
   })),
-  ceilingFan: shareMotion(createSwell(0.31, 0.6), createFan(50, [70, 1200], -12)),
+  ceilingFan: shareMotion(createSwell(0.36, 0.45), createFan(50, [70, 850], -8)),
   airConditioner: createFan(60, [45, 7500], -6),
   airPurifier: createFan(210, [260, 3000], -20),
   extractorFan: createFan(147, [90, 1700], -4),
