@@ -1,7 +1,6 @@
 import { MOTION_SAMPLE_RATE_HZ } from '@/types/epoch';
 import { probit } from 'simple-statistics';
 
-
 import { createRandom, type Random } from './audio/random';
 
 type Range = readonly [min: number, max: number];
@@ -21,11 +20,11 @@ const AWAKENING_PROBABILITY = { afterDeep: 0.12, afterRem: 0.5 };
 
 /** Typical minutes of each part of a cycle; the last row repeats. */
 const CYCLES = [
-  { descent: 8, deep: 40, ascent: 24, rem: 12 },
-  { descent: 24, deep: 25, ascent: 24, rem: 21 },
-  { descent: 28, deep: 14, ascent: 27, rem: 26 },
-  { descent: 32, deep: 6, ascent: 26, rem: 30 },
-  { descent: 34, deep: 0, ascent: 28, rem: 30 },
+  { descent: 0, deep: 48, ascent: 24, rem: 12 },
+  { descent: 24, deep: 25, ascent: 24, rem: 18 },
+  { descent: 32, deep: 14, ascent: 27, rem: 22 },
+  { descent: 36, deep: 6, ascent: 26, rem: 26 },
+  { descent: 38, deep: 0, ascent: 28, rem: 26 },
 ];
 const DURATION_FACTOR: Range = [0.75, 1.25];
 
@@ -37,8 +36,8 @@ const ACTIVITY = {
   awake: { turnsPerHour: 200, twitchesPerHour: 240, breathingVariation: 0.3 },
   drowsy: { turnsPerHour: 0, twitchesPerHour: 20, breathingVariation: 0.1 },
   rem: { turnsPerHour: 1.5, twitchesPerHour: 26, breathingVariation: 0.25 },
-  light: { turnsPerHour: 3.5, twitchesPerHour: 5, breathingVariation: 0.07 },
-  deep: { turnsPerHour: 0.1, twitchesPerHour: 0.5, breathingVariation: 0.01 },
+  light: { turnsPerHour: 3.5, twitchesPerHour: 4, breathingVariation: 0.05 },
+  deep: { turnsPerHour: 0, twitchesPerHour: 0.5, breathingVariation: 0.01 },
 };
 
 interface Bout {

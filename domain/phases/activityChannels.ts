@@ -28,6 +28,8 @@ export interface ChannelSample {
 }
 
 function scoreRatio(ratio: number, range: RatioRange): number {
+  // Most epochs are still, and the logarithms are slow on Hermes.
+  if (ratio <= range[0]) return 0;
   return computeRamp(Math.log(ratio), Math.log(range[0]), Math.log(range[1]));
 }
 

@@ -4,7 +4,9 @@ import type { Observation } from './observations';
 import { computeRamp } from './ramp';
 import { createStillnessTracker, type Stillness } from './stillness';
 
-const ELAPSED_RAMPS_EPOCHS = [20, 60, 120, 240, 480, 960];
+const ELAPSED_RAMPS_EPOCHS = [20, 60];
+// Longer spans count from sleep onset, so that an hour awake in bed does not use up the first cycle.
+const ONSET_RAMPS_EPOCHS = [10, 40, 100, 220, 460, 940];
 // Accumulated rest stands in for the sleep pressure already released, which suppresses Deep.
 const REST_RAMPS_EPOCHS = [60, 150, 400];
 const SLEEP_CYCLE_EPOCHS = 200;
@@ -52,6 +54,7 @@ function buildTimeFeatures({ epochIndex, stillness }: MotionHistory): number[] {
   const cycleAngle = (2 * Math.PI * stillness.epochsSinceOnset) / SLEEP_CYCLE_EPOCHS;
   return [
     ...ELAPSED_RAMPS_EPOCHS.map((end) => computeRamp(epochIndex, 0, end)),
+    ...ONSET_RAMPS_EPOCHS.map((end) => computeRamp(stillness.epochsSinceOnset, 0, end)),
     ...REST_RAMPS_EPOCHS.map((end) => computeRamp(stillness.restEpochCount, 0, end)),
     Math.sin(cycleAngle),
     Math.cos(cycleAngle),

@@ -11,7 +11,7 @@ type EpochScores = readonly (readonly number[])[];
 export type SharePrior = number[][];
 
 export const PRIOR_BIN_EPOCHS = 60;
-const SHARE_TOLERANCE = 0.25;
+const SHARE_TOLERANCE = 0.2;
 // A nap of under 2 hours need not contain Deep or REM.
 const MIN_SLEEP_EPOCHS = 240;
 // Each offset takes epochs from the other phase too, so both are fitted twice.

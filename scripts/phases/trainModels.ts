@@ -5,24 +5,13 @@ import type { PhaseModel } from '@/domain/phases/phaseScores';
 import { PRIOR_BIN_EPOCHS, type SharePrior } from '@/domain/phases/sharePrior';
 import { PHASES, type EpochSignals, type Phase } from '@/types/epoch';
 
+import { augmentNight } from './augmentation';
 import type { LabelledNight } from './dataset';
 import { computePhaseShares } from './metrics';
 import { createRandomSource } from './random';
-import { addSensorNoise } from './sensorNoise';
 import { trainNetwork, type Example } from './trainNetwork';
 
-const NOISE_SEED = 2;
-// Every `stride`-th epoch of each copy is an example. The last copy buries nearly all movement,
-// which teaches the networks to fall back on the sleep cycle instead of reading silence as Deep.
-const AUGMENTATIONS = [
-  { sigmaMg: 0, samplesPerEpoch: 300, stride: 1 },
-  { sigmaMg: 2, samplesPerEpoch: 300, stride: 4 },
-  { sigmaMg: 5, samplesPerEpoch: 300, stride: 6 },
-  { sigmaMg: 10, samplesPerEpoch: 300, stride: 6 },
-  { sigmaMg: 15, samplesPerEpoch: 300, stride: 6 },
-  { sigmaMg: 30, samplesPerEpoch: 300, stride: 8 },
-  { sigmaMg: 60, samplesPerEpoch: 50, stride: 8 },
-];
+const AUGMENTATION_SEED = 2;
 // The last bin pools all sleep after 5.5 hours, so that it holds for nights of any length.
 const PRIOR_BIN_COUNT = 12;
 
@@ -64,15 +53,12 @@ function buildFinalExamples(epochs: EpochSignals[], labels: Labels): Example[] {
 
 /** Examples use no other night's data, so cross-validation folds can share this work. */
 export function prepareNights(nights: readonly LabelledNight[]): TrainingNight[] {
-  const random = createRandomSource(NOISE_SEED);
+  const random = createRandomSource(AUGMENTATION_SEED);
   return nights.map((night) => {
-    const copies = AUGMENTATIONS.map(({ stride, ...noise }) => ({
-      stride,
-      epochs: addSensorNoise(night.epochs, noise, random),
-    }));
+    const copies = augmentNight(night, random);
     const collectExamples = (buildExamples: typeof buildLiveExamples): Example[] =>
-      copies.flatMap(({ epochs, stride }) =>
-        buildExamples(epochs, night.labels).filter((_, index) => index % stride === 0),
+      copies.flatMap(({ epochs, labels, stride }) =>
+        buildExamples(epochs, labels).filter((_, index) => index % stride === 0),
       );
     return {
       ...night,

@@ -7,12 +7,13 @@ import { createRandomSource, drawNormalValues, type RandomSource } from './rando
 
 const SEED = 1;
 const HIDDEN_UNIT_COUNT = 24;
-const STEP_COUNT = 800;
+const DEFAULT_STEP_COUNT = 800;
 const BATCH_SIZE = 256;
 const INITIAL_LEARNING_RATE = 0.08;
 const INITIAL_WEIGHT_GAIN = 0.5;
 const MOMENTUM = 0.9;
 const WEIGHT_DECAY = 0.014;
+const SCALING_SAMPLE_SIZE = 4096;
 const MIN_FEATURE_SCALE = 0.001;
 
 export interface Example {
@@ -62,9 +63,10 @@ function createOptimizer({ weights, biases }: DenseLayer): LayerOptimizer {
   };
 }
 
-function initializeNetwork(examples: readonly Example[], random: RandomSource): Network {
-  const columns = examples[0].features.map((_, index) =>
-    examples.map(({ features }) => features[index]),
+function initializeNetwork(examples: Example[], random: RandomSource): Network {
+  const sample = sampleWithReplacement(examples, SCALING_SAMPLE_SIZE, random);
+  const columns = sample[0].features.map((_, index) =>
+    sample.map(({ features }) => features[index]),
   );
   return {
     featureMeans: columns.map((column) => mean(column)),
@@ -75,7 +77,7 @@ function initializeNetwork(examples: readonly Example[], random: RandomSource): 
 }
 
 /** Minimizes cross-entropy. The same examples always give the same network. */
-export function trainNetwork(examples: Example[]): Network {
+export function trainNetwork(examples: Example[], stepCount = DEFAULT_STEP_COUNT): Network {
   const random = createRandomSource(SEED);
   const network = initializeNetwork(examples, random);
   const hiddenOptimizer = createOptimizer(network.hidden);
@@ -97,9 +99,9 @@ export function trainNetwork(examples: Example[]): Network {
     hiddenOptimizer.addGradient(inputs, hiddenErrors);
   }
 
-  for (let step = 0; step < STEP_COUNT; step += 1) {
+  for (let step = 0; step < stepCount; step += 1) {
     sampleWithReplacement(examples, BATCH_SIZE, random).forEach(backpropagateExample);
-    const learningRate = INITIAL_LEARNING_RATE * (1 - step / STEP_COUNT);
+    const learningRate = INITIAL_LEARNING_RATE * (1 - step / stepCount);
     hiddenOptimizer.applyStep(learningRate);
     outputOptimizer.applyStep(learningRate);
   }
