@@ -1,5 +1,6 @@
 import { createChannelSampler } from './activityChannels';
 import { createRateTracker, type ActivityRates } from './activityRates';
+import { CYCLE_RADIANS_PER_EPOCH } from './cyclePrior';
 import type { Observation } from './observations';
 import { computeRamp } from './ramp';
 import { createStillnessTracker, type Stillness } from './stillness';
@@ -9,7 +10,6 @@ const ELAPSED_RAMPS_EPOCHS = [20, 60];
 const ONSET_RAMPS_EPOCHS = [10, 40, 100, 220, 460, 940];
 // Accumulated rest stands in for the sleep pressure already released, which suppresses Deep.
 const REST_RAMPS_EPOCHS = [60, 150, 400];
-const SLEEP_CYCLE_EPOCHS = 200;
 
 /** What is known at one epoch from that epoch and those before it. */
 interface MotionHistory {
@@ -51,7 +51,7 @@ function buildContextFeatures(history: MotionHistory, baseline: MotionHistory): 
 }
 
 function buildTimeFeatures({ epochIndex, stillness }: MotionHistory): number[] {
-  const cycleAngle = (2 * Math.PI * stillness.epochsSinceOnset) / SLEEP_CYCLE_EPOCHS;
+  const cycleAngle = stillness.epochsSinceOnset * CYCLE_RADIANS_PER_EPOCH;
   return [
     ...ELAPSED_RAMPS_EPOCHS.map((end) => computeRamp(epochIndex, 0, end)),
     ...ONSET_RAMPS_EPOCHS.map((end) => computeRamp(stillness.epochsSinceOnset, 0, end)),

@@ -1,6 +1,7 @@
 import type { EpochSignals, Phase } from '@/types/epoch';
 
 import { FORCED_AWAKE_SCORES, isSustainedMovement } from './awakeRule';
+import { createCycleTermTracker } from './cyclePrior';
 import { decodePhases } from './decoder';
 import { extractFinalFeatures } from './features';
 import finalModel from './final.weights.json';
@@ -21,12 +22,18 @@ export function classifyNight(
 ): (Phase | null)[] {
   const observations = observeNight(epochs);
   const features = extractFinalFeatures(observations);
+  const cycleTerms = observations.map(createCycleTermTracker(model.remLatencyEpochs));
   const epochScores = observations.map((observation, index) => {
     const isForcedAwake =
       isSustainedMovement(observation, observations[index - 1]) ||
       isSustainedMovement(observation, observations[index + 1]);
     if (isForcedAwake) return FORCED_AWAKE_SCORES;
-    return scorePhases(model, features[index], epochs[observation.epochIndex].sound);
+    return scorePhases(
+      model,
+      features[index],
+      epochs[observation.epochIndex].sound,
+      cycleTerms[index],
+    );
   });
   const decoded = decodePhases(applySharePrior(epochScores, model.sharePrior), SWITCH_PENALTY);
 

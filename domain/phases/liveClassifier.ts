@@ -1,6 +1,7 @@
 import { PHASES, type LivePhaseClassifier } from '@/types/epoch';
 
 import { FORCED_AWAKE_SCORES, isSustainedMovement } from './awakeRule';
+import { createCycleTermTracker } from './cyclePrior';
 import { createLiveFeatureExtractor } from './features';
 import liveModel from './live.weights.json';
 import { createLiveObserver, type Observation } from './observations';
@@ -12,6 +13,7 @@ const HYSTERESIS_SCORE = 0.05;
 export function createLivePhaseClassifier(model: PhaseModel = liveModel): LivePhaseClassifier {
   const observeEpoch = createLiveObserver();
   const extractFeatures = createLiveFeatureExtractor();
+  const trackCycleTerm = createCycleTermTracker(model.remLatencyEpochs);
   let epochIndex = -1;
   let phaseIndex = AWAKE_INDEX;
   let previous: Observation | undefined;
@@ -23,9 +25,10 @@ export function createLivePhaseClassifier(model: PhaseModel = liveModel): LivePh
 
       const observation = observeEpoch(epochIndex, motion);
       const features = extractFeatures(observation);
+      const cycleTerm = trackCycleTerm(observation);
       const scores = isSustainedMovement(observation, previous)
         ? FORCED_AWAKE_SCORES
-        : scorePhases(model, features, sound);
+        : scorePhases(model, features, sound, cycleTerm);
       previous = observation;
 
       const bestIndex = findBestIndex(scores);

@@ -4,6 +4,7 @@ import { computeSoftmax, runNetwork, type Network } from './network';
 import { computeRamp } from './ramp';
 
 export const AWAKE_INDEX = PHASES.indexOf('awake');
+const REM_INDEX = PHASES.indexOf('rem');
 
 // Sound has no training data, so it can only tip an epoch that motion leaves uncertain.
 const MAX_SOUND_LOGIT = 1;
@@ -19,6 +20,8 @@ export interface PhaseModel {
   network: Network;
   /** Each phase's share of the training labels, in the order of `PHASES`. */
   phaseShares: number[];
+  /** Typical time from sleep onset to the first REM. */
+  remLatencyEpochs: number;
 }
 
 /** The change to the Awake logit, from -1 (snoring) to 1 (sustained other sound). */
@@ -34,9 +37,11 @@ export function scorePhases(
   model: PhaseModel,
   features: readonly number[],
   sound: EpochSound | null,
+  cycleTerm: number,
 ): number[] {
   const { logits } = runNetwork(model.network, features);
   logits[AWAKE_INDEX] += computeSoundTerm(sound);
+  logits[REM_INDEX] += cycleTerm;
   return computeSoftmax(logits).map(
     (probability, index) => probability - CHANCE_CORRECTION * model.phaseShares[index],
   );

@@ -8,8 +8,8 @@ const AUGMENTATIONS = [
   { sigmaMg: 0, samplesPerEpoch: 300, maxDelayEpochs: 0, stride: 1 },
   { sigmaMg: 0, samplesPerEpoch: 300, maxDelayEpochs: 240, stride: 8 },
   { sigmaMg: 2, samplesPerEpoch: 300, maxDelayEpochs: 0, stride: 4 },
-  { sigmaMg: 5, samplesPerEpoch: 300, maxDelayEpochs: 240, stride: 6 },
-  { sigmaMg: 10, samplesPerEpoch: 300, maxDelayEpochs: 0, stride: 6 },
+  { sigmaMg: 5, samplesPerEpoch: 300, maxDelayEpochs: 0, stride: 6 },
+  { sigmaMg: 10, samplesPerEpoch: 300, maxDelayEpochs: 0, stride: 5 },
   { sigmaMg: 15, samplesPerEpoch: 300, maxDelayEpochs: 0, stride: 6 },
   { sigmaMg: 30, samplesPerEpoch: 300, maxDelayEpochs: 0, stride: 8 },
   // Hides nearly all movement, so that the networks learn not to read a missing signal as Deep.

@@ -2,18 +2,16 @@ import { createLiveFeatureExtractor, extractFinalFeatures } from '@/domain/phase
 import type { FinalPhaseModel } from '@/domain/phases/finalClassifier';
 import { createLiveObserver, observeNight, type Observation } from '@/domain/phases/observations';
 import type { PhaseModel } from '@/domain/phases/phaseScores';
-import { PRIOR_BIN_EPOCHS, type SharePrior } from '@/domain/phases/sharePrior';
-import { PHASES, type EpochSignals, type Phase } from '@/types/epoch';
+import { PHASES, type EpochSignals } from '@/types/epoch';
 
 import { augmentNight } from './augmentation';
 import type { LabelledNight } from './dataset';
 import { computePhaseShares } from './metrics';
+import { fitRemLatency, fitSharePrior } from './priors';
 import { createRandomSource } from './random';
 import { trainNetwork, type Example } from './trainNetwork';
 
 const AUGMENTATION_SEED = 2;
-// The last bin pools all sleep after 5.5 hours, so that it holds for nights of any length.
-const PRIOR_BIN_COUNT = 12;
 
 export interface TrainingNight extends LabelledNight {
   liveExamples: Example[];
@@ -68,29 +66,22 @@ export function prepareNights(nights: readonly LabelledNight[]): TrainingNight[]
   });
 }
 
-function fitSharePrior(nights: readonly LabelledNight[]): SharePrior {
-  const bins: Phase[][] = [];
-  for (const { labels } of nights) {
-    const sleepLabels = labels.filter((label) => label !== null && label !== 'awake');
-    sleepLabels.forEach((label, index) => {
-      const bin = Math.min(Math.floor(index / PRIOR_BIN_EPOCHS), PRIOR_BIN_COUNT - 1);
-      bins[bin] ??= [];
-      bins[bin].push(label);
-    });
-  }
-  return bins.map(computePhaseShares);
-}
-
 export function trainModels(nights: readonly TrainingNight[]): PhaseModels {
   const phaseShares = computePhaseShares(nights.flatMap(({ labels }) => labels));
   const missingPhases = PHASES.filter((_, index) => phaseShares[index] === 0);
   if (missingPhases.length > 0) {
     throw new Error(`The training nights have no epoch with stage ${missingPhases.join(', ')}`);
   }
+  const remLatencyEpochs = fitRemLatency(nights);
   return {
-    live: { phaseShares, network: trainNetwork(nights.flatMap((night) => night.liveExamples)) },
+    live: {
+      phaseShares,
+      remLatencyEpochs,
+      network: trainNetwork(nights.flatMap((night) => night.liveExamples)),
+    },
     final: {
       phaseShares,
+      remLatencyEpochs,
       sharePrior: fitSharePrior(nights),
       network: trainNetwork(nights.flatMap((night) => night.finalExamples)),
     },
