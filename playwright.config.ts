@@ -51,7 +51,7 @@ export default defineConfig({
     {
       command: 'npm run dev:ephemeral --prefix server',
       cwd: __dirname,
-      url: `${API_URL}/health`,
+      url: `${API_URL}/dev/ready`,
       env: { PORT: String(API_PORT), CONTENT_PACK_DIRECTORY: path.join(__dirname, 'e2e/pack') },
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
     },
