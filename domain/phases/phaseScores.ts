@@ -15,6 +15,8 @@ const SUSTAINED_SNORE_SEC = 10;
 // Cohen's kappa is maximized by the phase with the highest probability minus (1 - kappa) times its
 // overall share. The most probable phase alone would be Light for most of the night.
 const CHANCE_CORRECTION = 0.6;
+// That correction also favors Awake, which would shorten the time asleep.
+const AWAKE_LOGIT_BIAS = -0.2;
 
 export interface PhaseModel {
   network: Network;
@@ -40,7 +42,7 @@ export function scorePhases(
   cycleTerm: number,
 ): number[] {
   const { logits } = runNetwork(model.network, features);
-  logits[AWAKE_INDEX] += computeSoundTerm(sound);
+  logits[AWAKE_INDEX] += AWAKE_LOGIT_BIAS + computeSoundTerm(sound);
   logits[REM_INDEX] += cycleTerm;
   return computeSoftmax(logits).map(
     (probability, index) => probability - CHANCE_CORRECTION * model.phaseShares[index],
