@@ -5,7 +5,13 @@ import { z } from 'zod';
 
 import { AUDIO_SAMPLE_RATE_HZ } from '@/types/epoch';
 
-const formatSchema = z.object({ numChannels: z.number(), sampleRate: z.number() });
+const INTEGER_PCM_FORMAT = 1;
+
+const formatSchema = z.object({
+  numChannels: z.number(),
+  sampleRate: z.number(),
+  subformat: z.array(z.number()),
+});
 
 function parseWavFile(filePath: string): WaveFile {
   try {
@@ -16,13 +22,19 @@ function parseWavFile(filePath: string): WaveFile {
   }
 }
 
-/** Reads a 16 kHz mono WAV file of any bit depth as 16-bit samples. */
+/** Reads a 16 kHz mono WAV file as 16-bit samples. */
 export function readWavSamples(filePath: string): Int16Array {
   const wav = parseWavFile(filePath);
-  const { numChannels, sampleRate } = formatSchema.parse(wav.fmt);
+  const { numChannels, sampleRate, subformat } = formatSchema.parse(wav.fmt);
   if (sampleRate !== AUDIO_SAMPLE_RATE_HZ || numChannels !== 1) {
     throw new Error(
       `${filePath}: expected ${AUDIO_SAMPLE_RATE_HZ} Hz mono, found sample rate ${sampleRate} Hz and channel count ${numChannels}`,
+    );
+  }
+  // wavefile decodes every WAVE_FORMAT_EXTENSIBLE file as integers, whatever its subformat.
+  if (subformat.length > 0 && subformat[0] !== INTEGER_PCM_FORMAT) {
+    throw new Error(
+      `${filePath}: extensible subformat ${subformat[0]} is not supported; convert the file to 16-bit PCM`,
     );
   }
   if (wav.bitDepth !== '16') wav.toBitDepth('16');

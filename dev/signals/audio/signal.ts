@@ -1,5 +1,7 @@
 import { FRAME_SAMPLE_COUNT, FULL_SCALE_AMPLITUDE } from '@/domain/snoring/detector/levels';
 
+const MAX_PCM_AMPLITUDE = FULL_SCALE_AMPLITUDE - 1;
+
 /** 16 kHz mono audio in which 1 is full scale. */
 export type Signal = Float32Array;
 
@@ -53,9 +55,7 @@ export function applyFades(signal: Signal, fadeInCount: number, fadeOutCount: nu
 export function convertToPcm(signal: Signal): Int16Array {
   const samples = new Int16Array(signal.length);
   for (let index = 0; index < signal.length; index++) {
-    samples[index] = Math.round(
-      Math.max(-1, Math.min(1, signal[index])) * (FULL_SCALE_AMPLITUDE - 1),
-    );
+    samples[index] = Math.round(Math.max(-1, Math.min(1, signal[index])) * MAX_PCM_AMPLITUDE);
   }
   return samples;
 }

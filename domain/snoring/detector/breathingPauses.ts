@@ -1,5 +1,5 @@
 import type { Snore } from './snoreConfirmer';
-import { LOUD_PROMINENCE_DB, type SoundSegment } from './soundSegmenter';
+import { type Frame, LOUD_PROMINENCE_DB, type SoundSegment } from './soundSegmenter';
 
 const MIN_PAUSE_SEC = 10;
 const MAX_PAUSE_SEC = 120;
@@ -14,11 +14,12 @@ export interface DetectedBreathingPause {
   durationSec: number;
 }
 
-export function isAudibleSegment({ peak, frames }: SoundSegment): boolean {
+/** Returns the frames of a segment that interrupt a pause. */
+export function selectAudibleFrames({ peak, frames }: SoundSegment): Frame[] {
   const audibleFrames = frames.filter((frame) => frame.prominenceDb > QUIET_PROMINENCE_DB);
-  return (
-    peak.prominenceDb >= LOUD_PROMINENCE_DB || audibleFrames.length > MAX_FLUCTUATION_FRAME_COUNT
-  );
+  const isFluctuation =
+    peak.prominenceDb < LOUD_PROMINENCE_DB && audibleFrames.length <= MAX_FLUCTUATION_FRAME_COUNT;
+  return isFluctuation ? [] : audibleFrames;
 }
 
 /** Returns the pause between two consecutive confirmed snores, if there is one. */

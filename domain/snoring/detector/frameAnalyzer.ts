@@ -7,10 +7,8 @@ import { createSegmentAnalyzer, type SegmentAnalyzer } from './segmentAnalyzer';
 import type { SnoreClassifier } from './snoreClassifier';
 import { PLAYBACK_RULE, ROOM_RULE, type Snore } from './snoreConfirmer';
 import type { SnoreEventRecorder } from './snoreEventRecorder';
-import { createSoundSegmenter, type SoundSegment } from './soundSegmenter';
+import { createSoundSegmenter, MAX_SEGMENT_SEC, type SoundSegment } from './soundSegmenter';
 
-/** A snore is reported at most this long after it starts. */
-const SEGMENT_LATENCY_SEC = 3.5;
 /** Missing or all-zero audio of this length ends a run. */
 const MAX_DROPOUT_SEC = 10;
 
@@ -87,7 +85,8 @@ export function createFrameAnalyzer(dependencies: FrameAnalyzerDependencies): Fr
     if (isPlayback && !baseline.isWindowFull()) return;
     if (!isPlayback) meter.addUsableFrame();
     segmenter.addFrame({ startIndex: endIndex - FRAME_SAMPLE_COUNT, levelDb, prominenceDb });
-    if (!analyzer.isRunActive(lastSignalSec - SEGMENT_LATENCY_SEC)) recorder.closeEvent();
+    // A snore that started in time may still be in the segmenter.
+    if (!analyzer.isRunActive(lastSignalSec - MAX_SEGMENT_SEC)) recorder.closeEvent();
   }
 
   function addDropout(): void {

@@ -2,9 +2,9 @@ import {
   type DetectedBreathingPause,
   EXHALATION_SEC,
   findBreathingPause,
-  isAudibleSegment,
+  selectAudibleFrames,
 } from './breathingPauses';
-import { convertSamplesToSec } from './levels';
+import { convertSamplesToSec, FRAME_SAMPLE_COUNT } from './levels';
 import { type ConfirmationRule, createSnoreConfirmer, type Snore } from './snoreConfirmer';
 import type { SoundSegment } from './soundSegmenter';
 
@@ -44,7 +44,9 @@ export function createSegmentAnalyzer(dependencies: SegmentAnalyzerDependencies)
     if (quietStartIndex === null) return null;
     return {
       startSec: convertSamplesToSec(quietStartIndex),
-      durationSec: convertSamplesToSec(segment.frames[0].startIndex - quietStartIndex),
+      durationSec: convertSamplesToSec(
+        selectAudibleFrames(segment)[0].startIndex - quietStartIndex,
+      ),
     };
   }
 
@@ -78,7 +80,8 @@ export function createSegmentAnalyzer(dependencies: SegmentAnalyzerDependencies)
     } else if (!isExhalation(segment, lastSnore)) {
       dependencies.onOtherSound?.(segment);
     }
-    if (isAudibleSegment(segment)) quietStartIndex = segment.endIndex;
+    const lastAudibleFrame = selectAudibleFrames(segment).pop();
+    if (lastAudibleFrame) quietStartIndex = lastAudibleFrame.startIndex + FRAME_SAMPLE_COUNT;
   }
 
   function markDropout(): void {

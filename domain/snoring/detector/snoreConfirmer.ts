@@ -1,4 +1,4 @@
-import { mean } from 'simple-statistics';
+import { max, mean, min } from 'simple-statistics';
 
 const REPETITION_WINDOW_SEC = 60;
 
@@ -22,6 +22,8 @@ export interface ConfirmationRule {
   minMeanProbability: number;
   /** Nobody asleep breathes faster; alarms, barks and syllables repeat faster. */
   minMeanIntervalSec: number;
+  /** The longest interval divided by the shortest. */
+  maxIntervalRatio: number;
   /** Speech and television yield many candidates, a few of which resemble snores by chance. */
   minAcceptedShare: number;
 }
@@ -29,17 +31,19 @@ export interface ConfirmationRule {
 export const ROOM_RULE: ConfirmationRule = {
   minProbability: 0.35,
   snoreCount: 3,
-  minMeanProbability: 0.6,
+  minMeanProbability: 0.5,
   minMeanIntervalSec: 1.5,
+  maxIntervalRatio: Infinity,
   minAcceptedShare: 1 / 3,
 };
 
 /** Stricter, because the app's own audio must not start a run in a whole night of playback. */
 export const PLAYBACK_RULE: ConfirmationRule = {
-  minProbability: 0.7,
+  minProbability: 0.6,
   snoreCount: 6,
-  minMeanProbability: 0.9,
+  minMeanProbability: 0.8,
   minMeanIntervalSec: 2.5,
+  maxIntervalRatio: 1.6,
   minAcceptedShare: 0.5,
 };
 
@@ -54,9 +58,13 @@ function canStartRun(snores: Snore[], rule: ConfirmationRule): boolean {
   if (snores.length < rule.snoreCount) return false;
   const first = snores[0];
   const last = snores[snores.length - 1];
+  const intervalsSec = snores
+    .slice(1)
+    .map((snore, index) => snore.startSec - snores[index].startSec);
   return (
     mean(snores.map((snore) => snore.probability)) >= rule.minMeanProbability &&
-    (last.startSec - first.startSec) / (snores.length - 1) >= rule.minMeanIntervalSec &&
+    mean(intervalsSec) >= rule.minMeanIntervalSec &&
+    max(intervalsSec) / min(intervalsSec) <= rule.maxIntervalRatio &&
     snores.length / (last.candidateIndex - first.candidateIndex + 1) >= rule.minAcceptedShare
   );
 }

@@ -1,14 +1,17 @@
 import { FRAME_SAMPLE_COUNT, FRAMES_PER_SEC } from './levels';
 
 export const LOUD_PROMINENCE_DB = 10;
-/** Duration is measured below the +10 dB that the peak needs, or quiet snores would be too short. */
+export const MAX_SEGMENT_SEC = 5;
+/** Lower than the +10 dB that the peak needs, or quiet snores would measure too short. */
 const SUSTAIN_PROMINENCE_DB = 4;
 /** Separates a loud snore from the breathing and reverberation around it. */
-const DYNAMIC_RANGE_DB = 20;
+const DYNAMIC_RANGE_DB = 18;
+/** The dynamic range starts at the fourth-loudest frame, so that a click does not move it. */
+const REFERENCE_RANK = 4;
 const MAX_GAP_FRAME_COUNT = 2;
 const MIN_SNORE_FRAME_COUNT = 0.5 * FRAMES_PER_SEC;
 const MAX_SNORE_FRAME_COUNT = 3 * FRAMES_PER_SEC;
-const MAX_SEGMENT_FRAME_COUNT = 5 * FRAMES_PER_SEC;
+const MAX_SEGMENT_FRAME_COUNT = MAX_SEGMENT_SEC * FRAMES_PER_SEC;
 
 export interface Frame {
   /** Sample index from the start of the stream. */
@@ -20,12 +23,12 @@ export interface Frame {
 
 /** Consecutive frames above the baseline. */
 export interface SoundSegment {
-  /** Includes the quieter lead-in before `startIndex` and the decay after `endIndex`. */
   frames: Frame[];
+  peak: Frame;
+  /** Sample range of the sound around the peak, without a much quieter lead-in or decay. */
   startIndex: number;
   endIndex: number;
-  peak: Frame;
-  /** True if the sound lasts 0.5-3 s and peaks 10 dB or more above the baseline. */
+  /** True if that sound lasts 0.5-3 s and peaks 10 dB or more above the baseline. */
   isCandidate: boolean;
 }
 
@@ -40,27 +43,46 @@ interface SegmenterListeners {
   onBackgroundFrame(frame: Frame): void;
 }
 
-function buildSegment(
+/** Returns the frames around `peak` that exceed `floorDb`, with short gaps bridged. */
+function selectAroundPeak(frames: Frame[], peak: Frame, floorDb: number): Frame[] {
+  function findEdgeIndex(step: number): number {
+    let edgeIndex = frames.indexOf(peak);
+    for (let index = edgeIndex; index >= 0 && index < frames.length; index += step) {
+      if (frames[index].levelDb > floorDb) edgeIndex = index;
+      else if (Math.abs(index - edgeIndex) > MAX_GAP_FRAME_COUNT) break;
+    }
+    return edgeIndex;
+  }
+  return frames.slice(findEdgeIndex(-1), findEdgeIndex(1) + 1);
+}
+
+function describeSound(
   frames: Frame[],
-  decayFrames: Frame[],
+  floorDb: number,
   isContinuation: boolean,
-): SoundSegment {
+): Omit<SoundSegment, 'frames'> {
   const peak = frames.reduce((loudest, frame) =>
     frame.levelDb > loudest.levelDb ? frame : loudest,
   );
-  const leadInCount = frames.findIndex((frame) => frame.levelDb > peak.levelDb - DYNAMIC_RANGE_DB);
-  const frameCount = frames.length - leadInCount;
-  const hasOnset = !isContinuation || leadInCount > 0;
+  let sound = selectAroundPeak(frames, peak, floorDb);
+  if (sound.length > MAX_SNORE_FRAME_COUNT) {
+    // Audible breathing may have joined the snore: measure it at +10 dB instead.
+    const loudLevelDb = peak.levelDb - peak.prominenceDb + LOUD_PROMINENCE_DB;
+    sound = selectAroundPeak(sound, peak, loudLevelDb);
+  }
+  const lastFrame = sound[sound.length - 1];
+  const isTruncated =
+    (isContinuation && sound[0] === frames[0]) ||
+    (frames.length >= MAX_SEGMENT_FRAME_COUNT && lastFrame === frames[frames.length - 1]);
   return {
-    frames: [...frames, ...decayFrames],
-    startIndex: frames[leadInCount].startIndex,
-    endIndex: frames[frames.length - 1].startIndex + FRAME_SAMPLE_COUNT,
     peak,
+    startIndex: sound[0].startIndex,
+    endIndex: lastFrame.startIndex + FRAME_SAMPLE_COUNT,
     isCandidate:
-      hasOnset &&
+      !isTruncated &&
       peak.prominenceDb >= LOUD_PROMINENCE_DB &&
-      frameCount >= MIN_SNORE_FRAME_COUNT &&
-      frameCount <= MAX_SNORE_FRAME_COUNT,
+      sound.length >= MIN_SNORE_FRAME_COUNT &&
+      sound.length <= MAX_SNORE_FRAME_COUNT,
   };
 }
 
@@ -68,25 +90,36 @@ function buildSegment(
 export function createSoundSegmenter(listeners: SegmenterListeners): SoundSegmenter {
   let frames: Frame[] = [];
   let gapFrames: Frame[] = [];
-  let peakDb = -Infinity;
+  let loudestLevelsDb: number[] = [];
   let isContinuation = false;
 
+  function getFloorDb(): number {
+    return (loudestLevelsDb[REFERENCE_RANK - 1] ?? -Infinity) - DYNAMIC_RANGE_DB;
+  }
+
   function flush(): void {
-    if (frames.length > 0) listeners.onSegment(buildSegment(frames, gapFrames, isContinuation));
+    if (frames.length > 0) {
+      const sound = describeSound(frames, getFloorDb(), isContinuation);
+      listeners.onSegment({ ...sound, frames: [...frames, ...gapFrames] });
+    }
     isContinuation = frames.length >= MAX_SEGMENT_FRAME_COUNT;
     frames = [];
     gapFrames = [];
-    peakDb = -Infinity;
+    loudestLevelsDb = [];
+  }
+
+  function extendSegment(frame: Frame): void {
+    frames.push(...gapFrames, frame);
+    gapFrames = [];
+    loudestLevelsDb = [...loudestLevelsDb, frame.levelDb]
+      .sort((left, right) => right - left)
+      .slice(0, REFERENCE_RANK);
+    if (frames.length >= MAX_SEGMENT_FRAME_COUNT) flush();
   }
 
   function addFrame(frame: Frame): void {
-    const isSustained =
-      frame.prominenceDb >= SUSTAIN_PROMINENCE_DB && frame.levelDb > peakDb - DYNAMIC_RANGE_DB;
-    if (isSustained) {
-      frames.push(...gapFrames, frame);
-      gapFrames = [];
-      peakDb = Math.max(peakDb, frame.levelDb);
-      if (frames.length >= MAX_SEGMENT_FRAME_COUNT) flush();
+    if (frame.prominenceDb >= SUSTAIN_PROMINENCE_DB && frame.levelDb > getFloorDb()) {
+      extendSegment(frame);
     } else if (frames.length === 0) {
       isContinuation = false;
       listeners.onBackgroundFrame(frame);

@@ -1,11 +1,6 @@
 import { max, mean, median, min, standardDeviation } from 'simple-statistics';
 
-import {
-  averageBands,
-  computeDeltas,
-  type SpectrumAnalyzer,
-  spreadOffsets,
-} from './spectrum';
+import { averageBands, computeDeltas, type SpectrumAnalyzer, spreadOffsets } from './spectrum';
 
 /** 256 ms at 1 kHz, so a bin is 3.9 Hz. */
 export const MODULATION_FRAME_SIZE = 256;

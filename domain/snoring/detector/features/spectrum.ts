@@ -22,7 +22,6 @@ export function createSpectrumAnalyzer(frameSize: number): SpectrumAnalyzer {
     { length: frameSize },
     (_, index) => Math.sin((Math.PI * index) / frameSize) ** 2,
   );
-  // Hermes indexes plain arrays faster than typed arrays.
   const input = hannWindow.slice();
   const output: number[] = fft.createComplexArray();
 
