@@ -36,7 +36,7 @@ export function MorningCheckIn({ session }: { session: EndedSession }): ReactNod
   );
   return (
     <Screen
-      background={<HeroImage source={ILLUSTRATIONS.sunrise} height="38%" fadeStart={0.3} />}
+      background={<HeroImage source={ILLUSTRATIONS.sunrise} height="32%" fadeStart={0.6} />}
       footer={footer}
     >
       <Column justify="flex-end" style={styles.heading}>

@@ -21,7 +21,7 @@ export function Chip({ label, role, isSelected, icon, onPress }: ChipProps): Rea
       aria-label={label}
       aria-checked={isSelected}
       hasHaptics
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, icon && styles.chipWithIcon, isSelected && styles.selectedChip]}
       onPress={onPress}
     >
       {icon && <Icon name={icon} size={16} color={isSelected ? 'text' : 'primaryText'} />}
@@ -35,12 +35,12 @@ const styles = StyleSheet.create({
     minHeight: layout.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.control,
   },
+  chipWithIcon: { gap: 6, paddingHorizontal: spacing.md },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

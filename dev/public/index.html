@@ -9,7 +9,6 @@
       html {
         height: 100%;
         max-width: 430px;
-        max-height: 932px;
         margin: 0 auto;
         background: #04060c;
         color-scheme: dark;
