@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { NightPlaybackRow } from '@/components/player/NightPlaybackRow';
 import { BreathingWave } from '@/components/tracking/BreathingWave';
 import { LiveStats } from '@/components/tracking/LiveStats';
 import { DimBackground } from '@/components/ui/DimBackground';
@@ -55,6 +56,7 @@ export default function TrackingScreen(): ReactNode {
           <BreathingWave />
         </View>
         <LiveStats />
+        <NightPlaybackRow />
         {percent !== null && (
           <Text role="alert" color="dimText" align="center">
             {t('tracking.lowBattery', { percent })}

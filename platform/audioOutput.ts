@@ -11,32 +11,37 @@ import type { Logger } from '@/types/platform/system';
 // Without keepAudioSessionActive, pausing the last player on iOS would also end microphone capture.
 const PLAYER_OPTIONS = { updateInterval: 500, keepAudioSessionActive: true };
 
-function getPlayerState(status: AudioStatus): PlayerStatus['state'] {
+function getPlayerState(status: AudioStatus, player: NativePlayer): PlayerStatus['state'] {
   if (status.error) return 'failed';
   if (status.didJustFinish && !status.loop) return 'finished';
-  if (!status.isLoaded || status.isBuffering) return 'loading';
-  return status.playing ? 'playing' : 'paused';
+  // Android reports `playing` while it buffers, but not `isLoaded`.
+  if (!status.isLoaded) return 'loading';
+  if (status.playing) return 'playing';
+  // `isBuffering` cannot tell a stall from a pause: iOS also sets it for a paused, empty buffer.
+  return player.paused ? 'paused' : 'loading';
 }
 
 function adaptPlayer(player: NativePlayer, onRelease: () => void): AudioPlayer {
   return {
     play: () => player.play(),
     pause: () => player.pause(),
-    seekTo: (positionSec) => player.seekTo(positionSec),
+    // The default tolerance on iOS is infinite, which could miss the start of a sentence.
+    seekTo: (positionSec) => player.seekTo(positionSec, 0, 0),
     setGain(gain) {
       player.volume = gain;
     },
-    showOnLockScreen({ title, subtitle, artworkUri, isSeekable }) {
+    showOnLockScreen({ title, subtitle, artworkUri }) {
       const metadata = { title, artist: subtitle, artworkUrl: artworkUri ?? undefined };
       player.setActiveForLockScreen(true, metadata, {
-        showSeekBackward: isSeekable,
-        showSeekForward: isSeekable,
+        showSeekBackward: !player.loop,
+        showSeekForward: !player.loop,
+        isLiveStream: player.loop,
       });
     },
     subscribe(listener) {
       const subscription = player.addListener('playbackStatusUpdate', (status) =>
         listener({
-          state: getPlayerState(status),
+          state: getPlayerState(status, player),
           positionSec: status.currentTime,
           durationSec: status.duration,
         }),

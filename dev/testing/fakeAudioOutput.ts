@@ -58,6 +58,8 @@ export function createFakeAudioOutput(clock: Clock): FakeAudioOutput {
       },
     };
     players.push(player);
+    // A real player reports its status once it has loaded.
+    void Promise.resolve().then(() => player.reportStatus({}));
     return player;
   }
 

@@ -14,16 +14,16 @@ export interface LockScreenMetadata {
   title: string;
   subtitle: string;
   artworkUri: string | null;
-  isSeekable: boolean;
 }
 
 export interface AudioPlayer {
   play(): void;
   pause(): void;
+  /** Call only after the player has reported a state other than `loading`. */
   seekTo(positionSec: number): Promise<void>;
   /** `gain` is linear, from 0 to 1. */
   setGain(gain: number): void;
-  /** Only one player has the lock-screen controls at a time. */
+  /** Only one player has the lock-screen controls at a time. A loop's controls cannot seek. */
   showOnLockScreen(metadata: LockScreenMetadata): void;
   /** Native events: on every state change, and twice a second while playing, also when locked. */
   subscribe(listener: (status: PlayerStatus) => void): Unsubscribe;
