@@ -11,23 +11,50 @@ interface FakeHealthState {
   nights: HealthNight[];
   /** Written by other apps. */
   foreignSamples: HealthSample[];
+  /** Successful calls of `writeNight`, which reveal a repeated write. */
+  writeCount: number;
+  shouldFailReads: boolean;
+  /** Also applies to deletions. */
+  shouldFailWrites: boolean;
 }
 
 export interface FakeHealthStore extends HealthStore {
   state: StoreApi<FakeHealthState>;
 }
 
-export function createFakeHealthStore({ createState }: FakeContext): FakeHealthStore {
-  const state = createState<FakeHealthState>('healthStore', { nights: [], foreignSamples: [] });
+export function createFakeHealthStore({ createState, permissions }: FakeContext): FakeHealthStore {
+  const state = createState<FakeHealthState>('healthStore', {
+    nights: [],
+    foreignSamples: [],
+    writeCount: 0,
+    shouldFailReads: false,
+    shouldFailWrites: false,
+  });
   const listOtherNights = (sessionId: string): HealthNight[] =>
     state.getState().nights.filter((night) => night.sessionId !== sessionId);
+
+  async function assertAccess(failureFlag: 'shouldFailReads' | 'shouldFailWrites'): Promise<void> {
+    const status = await permissions.getStatus('health');
+    if (status !== 'granted') throw new Error(`The health permission is "${status}".`);
+    if (state.getState()[failureFlag]) throw new Error(`healthStore.${failureFlag} is true.`);
+  }
+
   return {
     state,
     name: 'Apple Health',
-    writeNight: async (night) =>
-      state.setState({ nights: [...listOtherNights(night.sessionId), night] }),
-    deleteNight: async (sessionId) => state.setState({ nights: listOtherNights(sessionId) }),
+    async writeNight(night) {
+      await assertAccess('shouldFailWrites');
+      const nights = [...listOtherNights(night.sessionId), night];
+      state.setState(({ writeCount }) => ({ nights, writeCount: writeCount + 1 }));
+    },
+    async deleteNight(sessionId) {
+      await assertAccess('shouldFailWrites');
+      state.setState({ nights: listOtherNights(sessionId) });
+    },
     async readSamples(interval, cursor) {
+      await assertAccess('shouldFailReads');
+      // A phone returns an empty page with a cursor when the page held only this app's samples.
+      if (cursor === null) return { samples: [], nextCursor: '0' };
       const samples = state
         .getState()
         .foreignSamples.filter((sample) => getOverlapMinutes(sample, interval) > 0);
