@@ -18,6 +18,8 @@ import { MINUTE_MS, SECOND_MS } from '../time/units';
 
 /** Audio buffers arrive up to a second or two late; a longer lag means that audio was lost. */
 const MAX_AUDIO_LAG_SEC = 3;
+/** The app's sound reaches the microphone until shortly after playback has ended. */
+const PLAYBACK_TAIL_SEC = 0.5;
 const SUSTAINED_SLEEP_MS = 10 * MINUTE_MS;
 
 export interface NightResults {
@@ -57,6 +59,7 @@ export function createNightAnalyzer(
   let epochStart = sessionStart;
   let magnitudesMg: number[] = [];
   let audioPositionSec = 0;
+  let audibleUntilSec = 0;
   let phase: Phase | null = null;
   let sleepStart = sessionStart;
 
@@ -88,9 +91,11 @@ export function createNightAnalyzer(
       skipMissingAudio(batch.end);
       while (batch.end >= epochStart + EPOCH_MS) completeEpoch();
     },
-    addAudio(samples, context) {
-      detector.processSamples(samples, context);
-      audioPositionSec += samples.length / AUDIO_SAMPLE_RATE_HZ;
+    addAudio(samples, { isAppAudible }) {
+      const endSec = audioPositionSec + samples.length / AUDIO_SAMPLE_RATE_HZ;
+      if (isAppAudible) audibleUntilSec = endSec + PLAYBACK_TAIL_SEC;
+      detector.processSamples(samples, { isAppAudible: audioPositionSec < audibleUntilSec });
+      audioPositionSec = endSec;
     },
     flush: detector.flush,
     takeResults() {
