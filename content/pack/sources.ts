@@ -1,7 +1,8 @@
 import type { TrackSource } from './types';
 import { listMusicSources } from '../music/sources';
+import { listNarrationSources } from '../narration/sources';
 import { listSoundSources } from '../sounds/sources';
 
 export function listTrackSources(): TrackSource[] {
-  return [...listSoundSources(), ...listMusicSources()];
+  return [...listSoundSources(), ...listMusicSources(), ...listNarrationSources()];
 }

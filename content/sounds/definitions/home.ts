@@ -5,7 +5,7 @@ export const HOME_SOUNDS: SoundTable = {
   'box-fan': { icon: 'aperture', isFree: true, mix: { boxFan: 0 } },
   'air-conditioner': { icon: 'snow', isFree: true, mix: { airConditioner: 0, airNoise: -13 } },
   dryer: { icon: 'shirt', isFree: true, mix: { tumblingLaundry: 0, ductAir: -1, metalTicks: -15 } },
-  clock: { icon: 'time', isFree: true, mix: { wallClock: 0, roomTone: -7 } },
+  clock: { icon: 'time', isFree: true, mix: { wallClock: 0, roomTone: -4 } },
   'ceiling-fan': { icon: 'aperture', mix: { ceilingFan: 0 } },
   'oscillating-fan': { icon: 'sync', mix: { oscillatingFan: 0 } },
   'air-purifier': { icon: 'leaf', mix: { airPurifier: 0 } },

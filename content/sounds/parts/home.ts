@@ -42,7 +42,7 @@ export const HOME_PARTS = {
     periodSec: 2,
     steps: [1, 0.75],
     bandHz: [900, 4600],
-    decayMs: 12,
+    decayMs: 20,
     ring: 0.7,
     modeCount: 8,
     reverb: ROOM,
