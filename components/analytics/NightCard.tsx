@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SleepDay } from '@/domain/analytics/sleepDays';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useOpenSession } from '@/hooks/useOpenSession';
+import { useProfile } from '@/hooks/useProfile';
+import type { PhaseSegment } from '@/types/sleep';
+
+import { PhaseChart } from '../sleep/PhaseChart';
+import { PhaseShares } from '../sleep/PhaseShares';
+import { QualityRing } from '../sleep/QualityRing';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Icon } from '../ui/Icon';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Column, Row } from '../ui/Stack';
+import { Stat } from '../ui/Stat';
+import { Text } from '../ui/Text';
+
+const CHART_HEIGHT = 96;
+
+interface NightCardProps {
+  day: SleepDay;
+  segments: PhaseSegment[];
+}
+
+export function NightCard({ day, segments }: NightCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration, formatPercent, formatTime } = useFormatter();
+  const openSession = useOpenSession();
+  const goalMinutes = useProfile().goalHours * 60;
+  const { asleepMinutes, mainSession: session } = day;
+  const goalFraction = asleepMinutes / goalMinutes;
+  return (
+    <Card
+      title={t('analytics.night.title')}
+      titleAccessory={<Icon name="chevron-forward" size={18} color="textMuted" />}
+      onPress={() => openSession(session)}
+    >
+      <Row gap="lg">
+        {session.qualityScore !== null && <QualityRing score={session.qualityScore} size="small" />}
+        <Column fill gap="xs">
+          <Text variant="titleLarge">{formatDuration(asleepMinutes)}</Text>
+          <ProgressBar fraction={Math.min(1, goalFraction)} />
+          <Text variant="caption" color="textMuted">
+            {t('analytics.night.goalShare', {
+              percent: formatPercent(100 * goalFraction),
+              goal: formatDuration(goalMinutes),
+            })}
+          </Text>
+        </Column>
+      </Row>
+      {segments.length > 0 && (
+        <PhaseChart interval={session} segments={segments} height={CHART_HEIGHT} />
+      )}
+      <Row justify="space-between">
+        <Stat
+          size="titleSmall"
+          label={t('sleep.facts.bedtime')}
+          value={formatTime(session.start, session.timeZone)}
+        />
+        <Stat
+          size="titleSmall"
+          align="right"
+          label={t('sleep.facts.wakeTime')}
+          value={formatTime(session.end, session.timeZone)}
+        />
+      </Row>
+      {session.phaseMinutes && (
+        <>
+          <Divider />
+          <PhaseShares phaseMinutes={session.phaseMinutes} />
+        </>
+      )}
+    </Card>
+  );
+}

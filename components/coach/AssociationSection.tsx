@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ASSOCIATION_DAY_COUNT,
+  MIN_GROUP_NIGHT_COUNT,
+  type Association,
+} from '@/domain/coaching/associations';
+
+import { AdviceRow } from './AdviceRow';
+import { AssociationCard } from './AssociationCard';
+import { SectionTitle } from '../analytics/SectionTitle';
+import { UpgradeCard } from '../analytics/UpgradeCard';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+/** `associations` is null without premium. */
+export function AssociationSection({
+  associations,
+}: {
+  associations: Association[] | null;
+}): ReactNode {
+  const { t } = useTranslation();
+
+  function renderAssociations(): ReactNode {
+    if (associations === null) return <UpgradeCard feature="coaching" />;
+    if (associations.length === 0) {
+      return (
+        <Card>
+          <AdviceRow
+            badge={{ icon: 'git-compare-outline' }}
+            title={t('coach.patterns.emptyTitle')}
+            message={t('coach.patterns.emptyMessage', { nightCount: MIN_GROUP_NIGHT_COUNT })}
+          />
+        </Card>
+      );
+    }
+    return (
+      <>
+        <Text variant="caption" color="textMuted">
+          {t('coach.patterns.description', { dayCount: ASSOCIATION_DAY_COUNT })}
+        </Text>
+        {associations.map((association, index) => (
+          <AssociationCard key={index} {...association} />
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SectionTitle title={t('coach.patterns.title')} />
+      {renderAssociations()}
+    </>
+  );
+}

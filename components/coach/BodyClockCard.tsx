@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_SHIFT_MINUTES } from '@/domain/coaching/circadianBedtime';
+import type { TonightPlan } from '@/domain/coaching/tonightPlan';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useProfile } from '@/hooks/useProfile';
+
+import { AlertnessChart } from './AlertnessChart';
+import { BedtimeReminderRow } from './BedtimeReminderRow';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Text } from '../ui/Text';
+
+function classifyPlan({
+  debtMinutes,
+  shiftMinutes,
+}: TonightPlan): 'schedule' | 'steady' | 'earlier' | 'later' {
+  if (debtMinutes === null) return 'schedule';
+  if (shiftMinutes === 0) return 'steady';
+  return shiftMinutes < 0 ? 'earlier' : 'later';
+}
+
+export function BodyClockCard({ plan }: { plan: TonightPlan }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration, formatMinuteOfDay } = useFormatter();
+  const { goalHours } = useProfile();
+  return (
+    <Card title={t('coach.bodyClock.title')}>
+      <Text variant="title">
+        {t('coach.bodyClock.bedtime', { time: formatMinuteOfDay(plan.bedtimeMinute) })}
+      </Text>
+      <AlertnessChart plan={plan} />
+      <Text variant="caption" color="textSecondary">
+        {t(`coach.bodyClock.reasons.${classifyPlan(plan)}`, {
+          goal: formatDuration(goalHours * 60),
+          shift: formatDuration(Math.abs(plan.shiftMinutes)),
+          usual: formatMinuteOfDay(plan.usualBedtimeMinute),
+          midSleep: formatMinuteOfDay(plan.midSleepMinute),
+          wake: formatMinuteOfDay(plan.wakeMinute),
+        })}
+      </Text>
+      {plan.idealBedtimeMinute !== plan.bedtimeMinute && (
+        <Text variant="caption" color="textSecondary">
+          {t('coach.bodyClock.gradual', {
+            time: formatMinuteOfDay(plan.idealBedtimeMinute),
+            limit: formatDuration(MAX_SHIFT_MINUTES),
+          })}
+        </Text>
+      )}
+      <Divider />
+      <BedtimeReminderRow />
+    </Card>
+  );
+}

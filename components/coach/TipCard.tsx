@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Tip, TipId } from '@/domain/coaching/weeklyTips';
+import { useFormatter } from '@/hooks/useFormatter';
+import { spacing } from '@/theme';
+
+import { AdviceRow } from './AdviceRow';
+import { Card } from '../ui/Card';
+import type { IconBadgeProps } from '../ui/IconBadge';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Stack';
+
+const TIP_BADGES: Record<TipId, IconBadgeProps> = {
+  breathingPauses: { icon: 'pulse', tone: 'error' },
+  shortSchedule: { icon: 'time-outline', tone: 'accent' },
+  shortSleep: { icon: 'hourglass-outline', tone: 'accent' },
+  goalMet: { icon: 'trophy-outline', tone: 'success' },
+  recurringNoise: { icon: 'volume-high-outline' },
+  irregularBedtime: { icon: 'shuffle-outline' },
+  weekendShift: { icon: 'calendar-outline' },
+  slowOnset: { icon: 'cloudy-night-outline' },
+  lowEfficiency: { icon: 'bed-outline' },
+  snoring: { icon: 'mic-outline' },
+  windDown: { icon: 'moon-outline' },
+  caffeineCutoff: { icon: 'cafe-outline' },
+  morningLight: { icon: 'sunny-outline' },
+};
+
+interface TipCardProps {
+  tip: Tip;
+  onDismiss(title: string): void;
+}
+
+function formatValues(
+  formatValue: (value: number) => string,
+  values: Record<string, number> = {},
+): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [name, formatValue(value)]),
+  );
+}
+
+export function TipCard({ tip, onDismiss }: TipCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration, formatMinuteOfDay, formatPercent } = useFormatter();
+  const title = t(`coach.tips.${tip.id}.title`);
+  const message = t(`coach.tips.${tip.id}.message`, {
+    count: tip.nightCount,
+    ...formatValues(formatDuration, tip.durationsMinutes),
+    ...formatValues(formatMinuteOfDay, tip.minutesOfDay),
+    ...formatValues(formatPercent, tip.percentages),
+  });
+  return (
+    <Card style={{ paddingRight: spacing.xs }}>
+      <Row align="flex-start">
+        <Column fill>
+          <AdviceRow badge={TIP_BADGES[tip.id]} title={title} message={message} />
+        </Column>
+        <IconButton
+          icon="close"
+          tone="plain"
+          label={t('coach.week.dismiss', { title })}
+          onPress={() => onDismiss(title)}
+        />
+      </Row>
+    </Card>
+  );
+}
