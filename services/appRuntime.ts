@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { PlatformServices } from '@/types/platform';
@@ -16,6 +17,15 @@ export interface AppRuntime {
   deleteAllData(): Promise<void>;
 }
 
+async function stopServices({ tracking, dispose, platform }: Services): Promise<void> {
+  // A session that cannot be saved, as on a full disk, must not prevent the deletion.
+  await tracking
+    .stopSession()
+    .catch((error) => platform.logger.logError('Stopping the session failed.', error));
+  await dispose();
+}
+
+/** Keys go after the files that they encrypt, so that a failure leaves nothing unreadable. */
 async function eraseStorage(platform: PlatformServices): Promise<void> {
   await platform.databaseFile.delete();
   for (const directory of FILE_DIRECTORIES) await platform.fileStore.clear(directory);
@@ -25,6 +35,7 @@ async function eraseStorage(platform: PlatformServices): Promise<void> {
 
 export function createAppRuntime(platform: PlatformServices): AppRuntime {
   const store = createStore<RuntimeState>(() => ({ status: 'starting' }));
+  const enqueue = pLimit(1);
 
   async function start(): Promise<void> {
     store.setState({ status: 'starting' }, true);
@@ -40,10 +51,7 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
     const state = store.getState();
     store.setState({ status: 'starting' }, true);
     try {
-      if (state.status === 'ready') {
-        await state.services.tracking.stopSession();
-        await state.services.dispose();
-      }
+      if (state.status === 'ready') await stopServices(state.services);
       await platform.alarmClock.cancel();
       await platform.notifier.cancelAll();
       await eraseStorage(platform);
@@ -52,5 +60,5 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
     }
   }
 
-  return { store, start, deleteAllData };
+  return { store, start: () => enqueue(start), deleteAllData: () => enqueue(deleteAllData) };
 }

@@ -2,9 +2,11 @@ import type { AccountStore } from '@/stores/accountStore';
 import type { LocaleStore } from '@/stores/localeStore';
 import type { PlatformServices } from '@/types/platform';
 
-import type { ApiClient, ApiResult } from '../api/apiClient';
+import type { ApiCall, ApiClient, ApiFailure, ApiResult } from '../api/apiClient';
 
-interface Dependencies extends Pick<PlatformServices, 'secretStore'> {
+const UNAUTHORIZED: ApiFailure = { isOk: false, code: 'unauthorized' };
+
+interface Dependencies extends Pick<PlatformServices, 'logger' | 'secretStore'> {
   api: ApiClient;
   accountStore: AccountStore;
   localeStore: LocaleStore;
@@ -14,21 +16,58 @@ export interface AccountService {
   store: AccountStore;
   /** Empty while signed out. */
   getAuthorizationHeaders(): Record<string, string>;
+  /**
+   * `api.send` with the token, which is forgotten after a 401. The result is also `unauthorized`
+   * while signed out, and if the token changed before the response arrived.
+   */
+  sendAuthorized<Data>(call: ApiCall<Data>): Promise<ApiResult<Data>>;
   requestCode(email: string): Promise<ApiResult<unknown>>;
   verifyCode(email: string, code: string): Promise<ApiResult<unknown>>;
   /** Call when the server answers 401. The cached entitlement stays until it expires. */
   forgetToken(): Promise<void>;
+  /** Also clears the cached entitlement. Takes effect at once, with or without a network. */
+  signOut(): Promise<void>;
+  /** Signs out once the server has deleted the account. The store subscription is unaffected. */
+  deleteAccount(): Promise<ApiResult<unknown>>;
 }
 
 export async function createAccountService(dependencies: Dependencies): Promise<AccountService> {
-  const { secretStore, api, accountStore, localeStore } = dependencies;
+  const { logger, secretStore, api, accountStore, localeStore } = dependencies;
+  const storedAccount = accountStore.getState().account;
   // iOS keeps the keychain after an uninstall, so a token counts only together with its account.
-  let token = accountStore.getState().account && (await secretStore.get('apiToken'));
+  let token = storedAccount && (await secretStore.get('apiToken'));
+  // A backup restores the account to another phone without its token.
+  if (storedAccount && !token) accountStore.setState({ account: null });
+
+  function getAuthorizationHeaders(): Record<string, string> {
+    return token ? { Authorization: `Bearer ${token}` } : {};
+  }
+
+  async function forgetToken(): Promise<void> {
+    token = null;
+    accountStore.setState({ account: null });
+    await secretStore.delete('apiToken');
+  }
+
+  function clearAccount(): Promise<void> {
+    accountStore.setState({ account: null, entitlement: null });
+    return forgetToken();
+  }
+
+  async function sendAuthorized<Data>(call: ApiCall<Data>): Promise<ApiResult<Data>> {
+    const requestToken = token;
+    if (requestToken === null) return UNAUTHORIZED;
+    const result = await api.send(call, getAuthorizationHeaders());
+    if (token !== requestToken) return UNAUTHORIZED;
+    if (!result.isOk && result.code === 'unauthorized') await forgetToken();
+    return result;
+  }
 
   return {
     store: accountStore,
-    getAuthorizationHeaders: (): Record<string, string> =>
-      token ? { Authorization: `Bearer ${token}` } : {},
+    getAuthorizationHeaders,
+    sendAuthorized,
+    forgetToken,
     requestCode(email) {
       const { language } = localeStore.getState();
       return api.send((client) => client.POST('/auth/code', { body: { email, language } }));
@@ -43,10 +82,16 @@ export async function createAccountService(dependencies: Dependencies): Promise<
       accountStore.setState({ account: result.data.account });
       return result;
     },
-    async forgetToken() {
-      token = null;
-      accountStore.setState({ account: null });
-      await secretStore.delete('apiToken');
+    async signOut() {
+      const headers = getAuthorizationHeaders();
+      await clearAccount();
+      const result = await api.send((client) => client.POST('/auth/sign-out'), headers);
+      if (!result.isOk) logger.logError(`Revoking the token failed: ${result.code}.`, result.cause);
+    },
+    async deleteAccount() {
+      const result = await sendAuthorized((client) => client.DELETE('/account'));
+      if (result.isOk) await clearAccount();
+      return result;
     },
   };
 }

@@ -1,12 +1,15 @@
+import pLimit from 'p-limit';
+
 import { getLimits, type Limits } from '@/domain/entitlement/limits';
 import { createLimitsStore, type LimitsStore } from '@/stores/limitsStore';
+import type { Entitlement } from '@/types/entitlement';
 import type { PlatformServices } from '@/types/platform';
+import type { StorePurchase } from '@/types/platform/billing';
 
 import type { AccountService } from './accountService';
-import type { ApiClient } from '../api/apiClient';
+import type { ApiCall, ApiResult } from '../api/apiClient';
 
 interface Dependencies extends Pick<PlatformServices, 'clock'> {
-  api: ApiClient;
   account: AccountService;
 }
 
@@ -14,22 +17,30 @@ interface Dependencies extends Pick<PlatformServices, 'clock'> {
 export interface EntitlementService {
   store: LimitsStore;
   /** A network failure leaves the cached entitlement as it is. */
-  refreshEntitlement(): Promise<void>;
+  refreshEntitlement(): Promise<ApiResult<Entitlement>>;
+  /** Has the server verify `purchase`, and caches the entitlement that results. */
+  submitPurchase(purchase: StorePurchase): Promise<ApiResult<Entitlement>>;
   dispose(): void;
 }
 
-export function createEntitlementService({
-  clock,
-  api,
-  account,
-}: Dependencies): EntitlementService {
+export function createEntitlementService({ clock, account }: Dependencies): EntitlementService {
   const getCurrentLimits = (): Limits =>
     getLimits(account.store.getState().entitlement, clock.getTime());
   const store = createLimitsStore(getCurrentLimits());
+  // One request at a time, so that a slow response cannot overwrite a newer one.
+  const enqueue = pLimit(1);
 
   function updateLimits(): void {
     const limits = getCurrentLimits();
     if (limits !== store.getState().limits) store.setState({ limits });
+  }
+
+  function requestEntitlement(call: ApiCall<Entitlement>): Promise<ApiResult<Entitlement>> {
+    return enqueue(async () => {
+      const result = await account.sendAuthorized(call);
+      if (result.isOk) account.store.setState({ entitlement: result.data });
+      return result;
+    });
   }
 
   const subscriptions = [
@@ -39,12 +50,10 @@ export function createEntitlementService({
 
   return {
     store,
-    async refreshEntitlement() {
-      if (account.store.getState().account === null) return;
-      const headers = account.getAuthorizationHeaders();
-      const result = await api.send((client) => client.GET('/entitlement', { headers }));
-      if (result.isOk) account.store.setState({ entitlement: result.data });
-      else if (result.code === 'unauthorized') await account.forgetToken();
+    refreshEntitlement: () => requestEntitlement((client) => client.GET('/entitlement')),
+    submitPurchase(purchase) {
+      const body = { store: purchase.store, receipt: purchase.receipt };
+      return requestEntitlement((client) => client.POST('/purchases', { body }));
     },
     dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };

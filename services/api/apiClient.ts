@@ -17,16 +17,20 @@ export interface ApiFailure {
 
 export type ApiResult<Data> = { isOk: true; data: Data; headers: Headers } | ApiFailure;
 
-type ApiCall<Data> = (
+export type ApiCall<Data> = (
   client: Client<paths>,
 ) => Promise<{ data?: Data; error?: ApiError; response: Response }>;
 
 export interface ApiClient {
   /** Never rejects. Example: `api.send((client) => client.GET('/tracks'))`. */
-  send<Data>(call: ApiCall<Data>): Promise<ApiResult<Data>>;
+  send<Data>(call: ApiCall<Data>, headers?: Record<string, string>): Promise<ApiResult<Data>>;
   /** The absolute form of one of the catalog's root-relative URLs. */
   resolveUrl(path: string): string;
+  /** Requests in progress, and all later ones, end as `unreachable`. */
+  dispose(): void;
 }
+
+const UNREACHABLE: ApiFailure = { isOk: false, code: 'unreachable' };
 
 function describeFailure(response: Response, error: ApiError | undefined): ApiFailure {
   if (response.status === 304) return { isOk: false, code: 'notModified' };
@@ -38,24 +42,42 @@ export function createApiClient({
   configuration,
   sendRequest,
 }: Pick<PlatformServices, 'configuration' | 'sendRequest'>): ApiClient {
-  async function send<Data>(call: ApiCall<Data>): Promise<ApiResult<Data>> {
+  const activeControllers = new Set<AbortController>();
+  let isDisposed = false;
+
+  async function send<Data>(
+    call: ApiCall<Data>,
+    headers?: Record<string, string>,
+  ): Promise<ApiResult<Data>> {
+    if (isDisposed) return UNREACHABLE;
     const controller = new AbortController();
     const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    activeControllers.add(controller);
     const client = createClient<paths>({
       baseUrl: configuration.apiUrl,
       fetch: sendRequest,
+      headers,
       signal: controller.signal,
     });
     try {
       const { data, error, response } = await call(client);
+      if (isDisposed) return UNREACHABLE;
       if (!response.ok) return describeFailure(response, error);
       return { isOk: true, data: data as Data, headers: response.headers };
     } catch (cause) {
-      return { isOk: false, code: 'unreachable', cause };
+      return { ...UNREACHABLE, cause };
     } finally {
       clearTimeout(timeout);
+      activeControllers.delete(controller);
     }
   }
 
-  return { send, resolveUrl: (path) => `${configuration.apiUrl}${path}` };
+  return {
+    send,
+    resolveUrl: (path) => `${configuration.apiUrl}${path}`,
+    dispose() {
+      isDisposed = true;
+      activeControllers.forEach((controller) => controller.abort());
+    },
+  };
 }

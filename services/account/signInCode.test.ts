@@ -1,0 +1,11 @@
+import { extractSignInCode } from './signInCode';
+
+test.each([
+  ['012', '012'],
+  [' 123 456\n', '123456'],
+  ['123-456', '123456'],
+  ['１２３４５６', '123456'],
+  ['Your code is 123456. It works for 10 minutes.', '123456'],
+])('extracts the code from %j', (text, expectedCode) => {
+  expect(extractSignInCode(text)).toBe(expectedCode);
+});

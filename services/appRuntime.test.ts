@@ -1,0 +1,133 @@
+import {
+  buyYearlyPlan,
+  flushPromises,
+  launchSignedInApp,
+  PREMIUM_ENTITLEMENT,
+} from '@/dev/testing/accountServer';
+import { trackSnoringNight } from '@/dev/testing/snoringNight';
+import { createTestPhone } from '@/dev/testing/testPhone';
+import { FILE_DIRECTORIES } from '@/types/platform/storage';
+
+import { createAppRuntime } from './appRuntime';
+
+const getServices = (runtime) => runtime.store.getState().services;
+
+async function startRuntime(platform) {
+  const runtime = createAppRuntime(platform);
+  await runtime.start();
+  await flushPromises();
+  return runtime;
+}
+
+/** A phone with a trial, a file in every directory and a session in progress. */
+async function startPopulatedRuntime({ hasSnoringNight = false } = {}) {
+  const { app, server } = await launchSignedInApp();
+  const { platform } = app;
+  await buyYearlyPlan(app);
+  if (hasSnoringNight) await trackSnoringNight(app);
+  await app.dispose();
+
+  const runtime = await startRuntime(platform);
+  const { previewPlayer, sessionSetupStore, tracking } = getServices(runtime);
+  await platform.secretStore.set('databaseKey', 'key');
+  for (const directory of FILE_DIRECTORIES)
+    await platform.fileStore.write({ directory, name: 'file' }, 'contents');
+  await tracking.startSession(sessionSetupStore.getState());
+  void previewPlayer.play('tone', { assetId: 1 });
+  return { platform, runtime, server };
+}
+
+async function readPhoneState(platform) {
+  const connection = await platform.databaseFile.open();
+  const tables = await connection.query("SELECT name FROM sqlite_master WHERE type = 'table'");
+  const rows = await Promise.all(
+    tables.map(({ name }) => connection.query(`SELECT * FROM ${name}`)),
+  );
+  const files = await Promise.all(FILE_DIRECTORIES.map(platform.fileStore.list));
+  return {
+    rows: rows.flat(),
+    files: files.flat(),
+    secrets: platform.secretStore.state.getState(),
+    preferences: platform.keyValueStorage.state.getState(),
+    alarm: platform.alarmClock.state.getState().scheduled,
+    notifications: platform.notifier.state.getState().notifications,
+    liveStatus: platform.liveStatus.state.getState().content,
+    players: platform.audioOutput.players,
+  };
+}
+
+async function readNewInstallState() {
+  const platform = createTestPhone().startProcess(Date.parse('2025-03-10T23:21Z'));
+  await startRuntime(platform);
+  return readPhoneState(platform);
+}
+
+test('a failed start can be retried', async () => {
+  const platform = createTestPhone().startProcess(0);
+  jest.spyOn(platform.databaseFile, 'open').mockRejectedValueOnce(new Error('Disk full.'));
+
+  const runtime = await startRuntime(platform);
+  expect(runtime.store.getState().status).toBe('failed');
+  await runtime.start();
+
+  expect(runtime.store.getState().status).toBe('ready');
+});
+
+describe('deleteAllData', () => {
+  test('leaves no row, file, key, preference, alarm, notification or playback', async () => {
+    const { platform, runtime } = await startPopulatedRuntime({ hasSnoringNight: true });
+    platform.conditions.setState({ isOnline: false });
+
+    await runtime.deleteAllData();
+    await platform.clock.advance(120_000);
+
+    expect(await readPhoneState(platform)).toEqual({
+      rows: [],
+      files: [],
+      secrets: {},
+      preferences: (await readNewInstallState()).preferences,
+      alarm: null,
+      notifications: [],
+      liveStatus: null,
+      players: [],
+    });
+    expect(getServices(runtime).profile.store.getState().profile).toBeNull();
+  });
+
+  test('a server response that arrives afterward writes nothing', async () => {
+    const { platform, runtime, server } = await startPopulatedRuntime();
+    let resolveResponse;
+    jest
+      .spyOn(server, 'sendRequest')
+      .mockReturnValueOnce(new Promise((resolve) => (resolveResponse = resolve)));
+    const refresh = getServices(runtime).entitlement.refreshEntitlement();
+    await flushPromises();
+
+    await runtime.deleteAllData();
+    resolveResponse(Response.json(PREMIUM_ENTITLEMENT));
+    await refresh;
+
+    expect(await platform.keyValueStorage.getItem('account')).toBeNull();
+  });
+
+  test('proceeds when the session in progress cannot be saved', async () => {
+    const { platform, runtime } = await startPopulatedRuntime();
+    jest
+      .spyOn(getServices(runtime).finalizer, 'finalizeSession')
+      .mockRejectedValue(new Error('Disk full.'));
+
+    await runtime.deleteAllData();
+
+    expect(await readPhoneState(platform)).toMatchObject({ rows: [], files: [], secrets: {} });
+  });
+
+  test('rejects, keeps the keys and restarts when the database cannot be deleted', async () => {
+    const { platform, runtime } = await startPopulatedRuntime();
+    jest.spyOn(platform.databaseFile, 'delete').mockRejectedValue(new Error('File is locked.'));
+
+    await expect(runtime.deleteAllData()).rejects.toThrow('File is locked.');
+
+    expect(await platform.secretStore.get('databaseKey')).toBe('key');
+    expect(runtime.store.getState().status).toBe('ready');
+  });
+});
