@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountCard } from '@/components/account/AccountCard';
+import { HealthSyncCard } from '@/components/health/HealthSyncCard';
 import { AboutCard } from '@/components/settings/AboutCard';
 import { DataCard } from '@/components/settings/DataCard';
 import { DeleteAllDataButton } from '@/components/settings/DeleteAllDataButton';
@@ -20,6 +21,7 @@ export default function SettingsScreen(): ReactNode {
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
       <MembershipCard />
       <PreferencesCard />
+      <HealthSyncCard />
       <PermissionsCard />
       <DataCard />
       <AccountCard />
