@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
+import { sleepTrackingModule } from '@/modules/sleep-tracking';
 import type { BackgroundExecution } from '@/types/platform/tracking';
 
 const KEEP_AWAKE_TAG = 'tracking';
@@ -8,8 +9,9 @@ const KEEP_AWAKE_TAG = 'tracking';
 export function createBackgroundExecution(): BackgroundExecution {
   return {
     needsScreenOn: (usesMicrophone) => !usesMicrophone,
-    async start({ usesMicrophone }) {
-      if (!usesMicrophone) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    async start({ usesMicrophone, interruptionText }) {
+      if (usesMicrophone) await sleepTrackingModule.setInterruptionText(interruptionText);
+      else await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     },
     stop: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
   };

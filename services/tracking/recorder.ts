@@ -95,6 +95,7 @@ export function createRecorder(dependencies: Dependencies): Recorder {
       await backgroundExecution.start({
         usesMicrophone,
         notificationTitle: i18n.t('tracking.title'),
+        interruptionText: i18n.t('tracking.microphoneInterrupted'),
       });
       await motionSensor.start(handleMotion);
     } catch (error) {

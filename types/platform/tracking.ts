@@ -36,11 +36,19 @@ export interface LiveStatus {
   hide(): Promise<void>;
 }
 
+interface BackgroundExecutionOptions {
+  usesMicrophone: boolean;
+  /** Android: the title of the ongoing notification. */
+  notificationTitle: string;
+  /** iOS: the notification shown while the microphone, which prevents suspension, cannot restart. */
+  interruptionText: string;
+}
+
 /** Keeps the process running through the night. Started before the sensors and stopped after them. */
 export interface BackgroundExecution {
   /** True if the process would be suspended on a locked phone; `start` then keeps the screen on. */
   needsScreenOn(usesMicrophone: boolean): boolean;
-  start(options: { usesMicrophone: boolean; notificationTitle: string }): Promise<void>;
+  start(options: BackgroundExecutionOptions): Promise<void>;
   /** Also stops a service left by a killed process. */
   stop(): Promise<void>;
 }
