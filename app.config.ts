@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 
 import englishPrompts from './locales/native/en.json';
 import packageJson from './package.json';
@@ -10,6 +11,20 @@ const LANGUAGES = ['en', 'es', 'fr', 'de', 'it', 'ja'];
 // Expo does not transpile this file's imports. `npm run check:native` checks against ALARM_TONE_IDS.
 const TONE_IDS = ['sunrise', 'chimes', 'harp', 'marimba', 'music_box'];
 const prompts = englishPrompts.ios;
+
+function assertReleaseVariable(name: string, schema: z.ZodType, description: string): void {
+  const value = process.env[name] ?? '';
+  if (!schema.safeParse(value).success) {
+    throw new Error(`${name} must be ${description} in a release build; received "${value}".`);
+  }
+}
+
+// Expo CLI sets this mode and loads the .env files before it bundles a release build.
+if (process.env.NODE_ENV === 'production') {
+  // Release builds block cleartext HTTP.
+  assertReleaseVariable('EXPO_PUBLIC_API_URL', z.url({ protocol: /^https$/ }), 'an HTTPS URL');
+  assertReleaseVariable('EXPO_PUBLIC_SUPPORT_EMAIL', z.email(), 'an email address');
+}
 
 const config: ExpoConfig = {
   name: 'Moonwake',

@@ -12,10 +12,11 @@ function getDevelopmentApiUrl(): string {
   return `http://${bundlerAddress.split(':')[0]}:${DEVELOPMENT_API_PORT}`;
 }
 
+/** The defaults apply only in development: app.config.ts requires both variables for a release. */
 export function readConfiguration(): AppConfiguration {
   return {
-    apiUrl: process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, '') ?? getDevelopmentApiUrl(),
-    supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL ?? 'support@moonwake.app',
+    apiUrl: process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, '') || getDevelopmentApiUrl(),
+    supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL ?? '',
     version,
   };
 }

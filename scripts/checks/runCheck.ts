@@ -4,7 +4,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // app.config.ts requires these for a release bundle. The checks discard their output.
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
+};
 
 /** Returns the standard output. On failure, the error's message includes the standard error. */
 export function runExpo(
