@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { findAndroidFailures } from './androidConfiguration';
 import { findIosFailures } from './iosConfiguration';
 import { findMissingValues, PROJECT_DIRECTORY, runCheck, runExpo } from './runCheck';
+import { findWatchFailures } from './watchConfiguration';
 
 const PREBUILD_INPUTS = [
   'app.config.ts',
@@ -45,6 +46,7 @@ void runCheck('The iOS and Android configuration is complete.', async (projectCo
   runExpo('cli', ['prebuild', '--no-install'], projectCopy);
   return [
     ...findIosFailures(projectCopy),
+    ...findWatchFailures(projectCopy),
     ...(await findAndroidFailures(projectCopy)),
     ...findUnlinkedModules('apple', 'ios'),
     ...findUnlinkedModules('android', 'android'),
