@@ -7,6 +7,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
+import { BrowserShareSheet } from './browser/BrowserShareSheet';
 import { BrowserTimePicker } from './browser/BrowserTimePicker';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { createDevControls } from './devControls';
@@ -27,6 +28,7 @@ function DevRoot(): ReactNode {
     <EnvironmentContext value={environment}>
       <Root />
       <DevMenu controls={controls} />
+      <BrowserShareSheet documentSharing={platform.documentSharing} />
     </EnvironmentContext>
   );
 }

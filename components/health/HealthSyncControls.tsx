@@ -18,13 +18,15 @@ export function HealthSyncControls(): ReactNode {
   const { formatTime } = useFormatter();
   const { healthSync, platform } = useServices();
   const { isReadOn, isWriteOn, isSyncing, lastResult } = useHealthSync();
+  const hasReadFailed = isReadOn && lastResult?.hasReadFailed;
+  const hasWriteFailed = isWriteOn && lastResult?.hasWriteFailed;
   const storeName = platform.healthStore.name;
   const settings = useMutation({ mutationFn: () => platform.permissions.openSettings('health') });
   const checkAccess = { label: t('health.checkAccess'), onPress: settings.mutate };
 
   function describeStatus(): string {
     if (isSyncing || lastResult === null) return t('health.status.syncing');
-    const hasFailed = lastResult.hasReadFailed || lastResult.hasWriteFailed;
+    const hasFailed = hasReadFailed || hasWriteFailed;
     const time = formatTime(lastResult.time);
     return t(hasFailed ? 'health.status.failed' : 'health.status.synced', { time });
   }
@@ -38,7 +40,7 @@ export function HealthSyncControls(): ReactNode {
         isOn={isWriteOn}
         onChange={healthSync.setWriteOn}
       />
-      {lastResult?.hasWriteFailed && (
+      {hasWriteFailed && (
         <Banner
           icon="alert-circle-outline"
           message={t('health.write.failed', { storeName })}
@@ -53,7 +55,7 @@ export function HealthSyncControls(): ReactNode {
         isOn={isReadOn}
         onChange={healthSync.setReadOn}
       />
-      {lastResult?.hasReadFailed && (
+      {hasReadFailed && (
         <Banner
           icon="alert-circle-outline"
           message={t('health.read.failed', { storeName })}

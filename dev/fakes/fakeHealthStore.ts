@@ -53,16 +53,15 @@ export function createFakeHealthStore({ createState, permissions }: FakeContext)
     },
     async readSamples(interval, cursor) {
       await assertAccess('shouldFailReads');
-      // A phone returns an empty page with a cursor when the page held only this app's samples.
-      if (cursor === null) return { samples: [], nextCursor: '0' };
-      const samples = state
-        .getState()
-        .foreignSamples.filter((sample) => getOverlapMinutes(sample, interval) > 0);
+      const { foreignSamples } = state.getState();
       const offset = Number(cursor);
       const nextOffset = offset + PAGE_SIZE;
       return {
-        samples: samples.slice(offset, nextOffset),
-        nextCursor: nextOffset < samples.length ? String(nextOffset) : null,
+        // Filtered after paging, as on a phone, so that an empty page can have a cursor.
+        samples: foreignSamples
+          .slice(offset, nextOffset)
+          .filter((sample) => getOverlapMinutes(sample, interval) > 0),
+        nextCursor: nextOffset < foreignSamples.length ? String(nextOffset) : null,
       };
     },
   };

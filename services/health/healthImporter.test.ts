@@ -42,6 +42,12 @@ test('first imports 90 whole nights across pages', async () => {
   expect(sessions.map((session) => session.asleepMinutes)).toEqual(Array(90).fill(430));
 });
 
+test('follows the cursor of an empty page', async () => {
+  const samplesOutsideWindow = Array(50).fill({ ...WATCH_NIGHT, start: 0, end: 1 });
+
+  expect(await importSamples([...samplesOutsideWindow, WATCH_NIGHT])).toHaveLength(1);
+});
+
 test('later reads only the recent weeks', async () => {
   await importSamples([]);
   const readSamples = jest.spyOn(app.platform.healthStore, 'readSamples');

@@ -1,0 +1,77 @@
+import { mean, sum } from 'simple-statistics';
+
+import type { ApneaRisk, EndedSession, PhaseMinutes } from '@/types/sleep';
+
+import {
+  aggregatePhaseMinutes,
+  averageMeasurements,
+  getPhaseMinutes,
+  getSnoreMinutes,
+  summarizeNights,
+  type NightSummary,
+} from '../analytics/nightStatistics';
+import type { SleepDay } from '../analytics/sleepDays';
+import { computePausesPerHour } from '../snoring/apneaRisk';
+
+/** Averages over complete nights. Each is null when no night measured it. */
+export interface SleepSummary extends NightSummary {
+  inBedMinutes: number;
+  efficiency: number | null;
+  sleepLatencyMinutes: number | null;
+  awakeningCount: number | null;
+  snoreMinutes: number | null;
+  phaseMinutes: PhaseMinutes | null;
+}
+
+/** Covers the sessions that have enough usable audio for a risk level. */
+export interface PauseSummary {
+  pausesPerHour: number;
+  highestRateSession: EndedSession;
+  nightCounts: Record<Exclude<ApneaRisk, 'insufficient'>, number>;
+}
+
+export function summarizeSleep(days: SleepDay[]): SleepSummary | null {
+  const nights = days.filter((day) => day.isComplete);
+  const summary = summarizeNights(nights);
+  if (summary === null) return null;
+
+  const averageField = (
+    field: 'efficiency' | 'sleepLatencyMinutes' | 'awakeningCount',
+  ): number | null => averageMeasurements(nights.map((night) => night.mainSession[field]));
+  return {
+    ...summary,
+    inBedMinutes: mean(
+      nights.map(({ sessions }) => sum(sessions.map((session) => session.inBedMinutes))),
+    ),
+    efficiency: averageField('efficiency'),
+    sleepLatencyMinutes: averageField('sleepLatencyMinutes'),
+    awakeningCount: averageField('awakeningCount'),
+    snoreMinutes: averageMeasurements(nights.map(getSnoreMinutes)),
+    phaseMinutes: aggregatePhaseMinutes(
+      nights.flatMap((night) => getPhaseMinutes(night) ?? []),
+      mean,
+    ),
+  };
+}
+
+export function summarizePauses(sessions: EndedSession[]): PauseSummary | null {
+  const assessedSessions = sessions
+    .filter((session) => session.apneaRisk !== 'insufficient')
+    .sort((a, b) => computePausesPerHour(b) - computePausesPerHour(a));
+  if (assessedSessions.length === 0) return null;
+
+  const countNights = (risk: ApneaRisk): number =>
+    assessedSessions.filter((session) => session.apneaRisk === risk).length;
+  return {
+    pausesPerHour: computePausesPerHour({
+      breathingPauseCount: sum(assessedSessions.map((session) => session.breathingPauseCount)),
+      usableAudioMinutes: sum(assessedSessions.map((session) => session.usableAudioMinutes)),
+    }),
+    highestRateSession: assessedSessions[0],
+    nightCounts: {
+      low: countNights('low'),
+      moderate: countNights('moderate'),
+      elevated: countNights('elevated'),
+    },
+  };
+}
