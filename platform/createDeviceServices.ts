@@ -25,6 +25,7 @@ import { createLogger } from './logger';
 import { createMicrophone } from './microphone';
 import { createMotionSensor } from './motionSensor';
 import { createNotifier } from './notifier';
+import { addPauseOnDisconnect } from './pauseOnDisconnect';
 import { createPermissions } from './permissions';
 import { createSecretStore } from './secretStore';
 import { createSpeechSynthesizer } from './speechSynthesizer';
@@ -40,7 +41,7 @@ export function createDeviceServices(): PlatformServices {
     configuration: readConfiguration(),
     alarmClock: createAlarmClock(),
     appLifecycle: createAppLifecycle(),
-    audioOutput: createAudioOutput(logger),
+    audioOutput: addPauseOnDisconnect(createAudioOutput(logger)),
     backgroundExecution: createBackgroundExecution(),
     battery: createBattery(),
     billing: createBilling(),
