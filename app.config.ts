@@ -70,6 +70,7 @@ const config: ExpoConfig = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
+  // react-native-health-connect's plugin is omitted: modules/health-rationale handles its intents.
   plugins: [
     'expo-router',
     'expo-asset',
@@ -115,7 +116,6 @@ const config: ExpoConfig = {
         background: false,
       },
     ],
-    'react-native-health-connect',
     '@bacons/apple-targets',
   ],
 };

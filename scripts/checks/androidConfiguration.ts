@@ -14,6 +14,7 @@ type Manifest = AndroidConfig.Manifest.AndroidManifest['manifest'];
 const MANIFEST_FILES = [
   'android/app/src/main/AndroidManifest.xml',
   'modules/alarm-clock/android/src/main/AndroidManifest.xml',
+  'modules/health-rationale/android/src/main/AndroidManifest.xml',
   'modules/sleep-tracking/android/src/main/AndroidManifest.xml',
 ];
 const REQUIRED_PERMISSIONS = [
@@ -40,6 +41,10 @@ const BLOCKED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'WRITE_EXTERNAL_STORAGE',
 ].map((name) => `android.permission.${name}`);
+const HEALTH_RATIONALE_ACTIONS = [
+  'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+  'android.intent.action.VIEW_PERMISSION_USAGE',
+];
 const BACKUP_RULES_NAME = 'secure_store_data_extraction_rules';
 /** Each entry is a component's name followed by one of its attributes. */
 const COMPONENT_ATTRIBUTES = [
@@ -92,6 +97,23 @@ function findComponentFailures(manifests: Manifest[]): string[] {
   return findMissingValues('Android components', attributes, COMPONENT_ATTRIBUTES);
 }
 
+/** Health Connect needs a handler to grant permissions, and a second one would open a chooser. */
+function findHealthRationaleFailures(manifests: Manifest[]): string[] {
+  const actions = manifests
+    .flatMap((manifest) => manifest.application ?? [])
+    .flatMap((application) => [
+      ...(application.activity ?? []),
+      ...(application['activity-alias'] ?? []),
+    ])
+    .flatMap((activity) => activity['intent-filter'] ?? [])
+    .flatMap((filter) => filter.action ?? []);
+  return HEALTH_RATIONALE_ACTIONS.flatMap((name) => {
+    const handlerCount = actions.filter(({ $ }) => $['android:name'] === name).length;
+    if (handlerCount === 1) return [];
+    return `Android action "${name}": expected 1 handler, found ${handlerCount}.`;
+  });
+}
+
 async function findBackupRuleFailures(projectDirectory: string): Promise<string[]> {
   const file = `node_modules/expo-secure-store/android/src/main/res/xml/${BACKUP_RULES_NAME}.xml`;
   const rules = await XML.readXMLAsync({ path: path.join(projectDirectory, file) });
@@ -113,9 +135,11 @@ export async function findAndroidFailures(projectDirectory: string): Promise<str
   return [
     ...findPermissionFailures(manifests),
     ...findComponentFailures(manifests),
+    ...findHealthRationaleFailures(manifests),
     ...(await findBackupRuleFailures(projectDirectory)),
     ...findMissingValues('Android res/raw', rawResources, toneFiles),
     ...findMissingText(projectDirectory, {
+      'android/app/src/main/AndroidManifest.xml': ['android:scheme="moonwake"'],
       'android/gradle.properties': ['android.minSdkVersion=26', 'expo.sqlite.useSQLCipher=true'],
     }),
   ];
