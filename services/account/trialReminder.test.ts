@@ -36,6 +36,15 @@ test('a denied permission skips the reminder', async () => {
   expect(listReminderTimes(app)).toEqual([]);
 });
 
+test('keeps the reminder after sign-out, because the store subscription continues', async () => {
+  await buyYearlyPlan(app);
+
+  await app.account.signOut();
+  await flushPromises();
+
+  expect(listReminderTimes(app)).toEqual(['2025-03-12T23:00:00.000Z']);
+});
+
 test('cancels the reminder when the trial ends early', async () => {
   await buyYearlyPlan(app);
 

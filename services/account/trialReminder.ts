@@ -33,8 +33,10 @@ export function createTrialReminder(dependencies: Dependencies): TrialReminder {
   }
 
   async function scheduleNotification(): Promise<void> {
-    if (isDisposed) return;
-    const at = getTrialReminderTime(accountStore.getState().entitlement, clock.getTime());
+    const { entitlement } = accountStore.getState();
+    // Signing out clears the entitlement, but the app store still charges when the trial ends.
+    if (isDisposed || entitlement === null) return;
+    const at = getTrialReminderTime(entitlement, clock.getTime());
     const body = i18n.t('paywall.trialReminder');
     const { notification } = trialReminderStore.getState();
     if (notification?.at === at && notification.body === body) return;
