@@ -10,6 +10,7 @@ import { LANGUAGE_NAMES } from '@/i18n/languages';
 
 import { SheetRow } from './SheetRow';
 import { AlarmToneRow } from '../alarm/AlarmToneRow';
+import { BedtimeReminderRow } from '../coach/BedtimeReminderRow';
 import { GoalStepper } from '../profile/GoalStepper';
 import { LanguageList } from '../profile/LanguageList';
 import { ScheduleFields } from '../profile/ScheduleFields';
@@ -54,6 +55,7 @@ export function PreferencesCard(): ReactNode {
           onChange={(language) => update.mutate({ language })}
         />
       </SheetRow>
+      <BedtimeReminderRow />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ILLUSTRATIONS, type IllustrationName } from '@/data/illustrations';
 import { layout, spacing } from '@/theme';
@@ -14,6 +14,9 @@ import { Text } from './Text';
 const HEADER_HEIGHT = layout.touchTarget + 2 * spacing.md;
 /** Extends the illustration's faded edge behind the heading. */
 const IMAGE_HEIGHT_FACTOR = 1.14;
+/** The illustrations are square, and their subjects lie below the center. */
+const TOP_CROP_FRACTION = 0.6;
+const FADE_FRACTION = 0.35;
 
 interface HeroScreenProps {
   illustration: IllustrationName;
@@ -21,6 +24,24 @@ interface HeroScreenProps {
   title: string;
   footer: ReactNode;
   children: ReactNode;
+}
+
+function CroppedIllustration({
+  name,
+  height,
+}: {
+  name: IllustrationName;
+  height: number;
+}): ReactNode {
+  const { width } = useSafeAreaFrame();
+  const topCrop = Math.round(Math.max(0, width - height) * TOP_CROP_FRACTION);
+  const imageHeight = height + topCrop;
+  const fadeStart = 1 - (FADE_FRACTION * height) / imageHeight;
+  return (
+    <View style={{ position: 'absolute', top: -topCrop, left: 0, right: 0, height: imageHeight }}>
+      <HeroImage source={ILLUSTRATIONS[name]} height={imageHeight} fadeStart={fadeStart} />
+    </View>
+  );
 }
 
 /** A modal screen whose illustration takes only the height that the content and keyboard leave. */
@@ -36,7 +57,7 @@ export function HeroScreen({
   const imageHeight = Math.round((insets.top + HEADER_HEIGHT + spacerHeight) * IMAGE_HEIGHT_FACTOR);
   return (
     <Screen
-      background={<HeroImage source={ILLUSTRATIONS[illustration]} height={imageHeight} />}
+      background={<CroppedIllustration name={illustration} height={imageHeight} />}
       header={<ScreenHeader exit="close" isOnImage />}
       footer={footer}
     >

@@ -49,7 +49,7 @@ test('settings', async ({ page, phone, t, capture }) => {
   await phone.pressButton(t('home.settings'));
   await capture('settings');
   await becomePremium(page);
-  await capture('settings-premium', { height: 2100 });
+  await capture('settings-premium', { height: 2000 });
   await page.evaluate(() => (devControls.fakes.urlOpener.canOpenUrls = false));
   for (const [name, key] of Object.entries({
     goal: 'profile.goal',
