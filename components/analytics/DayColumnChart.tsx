@@ -50,7 +50,7 @@ export function stackPhaseBars(phases: Phase[], values: Record<Phase, number>): 
  * lines, floating bars or accessible columns, and draws zero and missing values alike.
  */
 export function DayColumnChart(props: DayColumnChartProps): ReactNode {
-  const { entries, domain, ticks, height = 112, axisWidth = 44, getBars, describeDay } = props;
+  const { entries, domain, ticks, height = 112, axisWidth = 48, getBars, describeDay } = props;
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const openSession = useOpenSession();

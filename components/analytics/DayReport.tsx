@@ -9,6 +9,7 @@ import { JournalCard } from './JournalCard';
 import { LoudestClipsCard } from './LoudestClipsCard';
 import { MetricSummary } from './MetricSummary';
 import { NightCard } from './NightCard';
+import { SectionTitle } from './SectionTitle';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Stack';
@@ -26,6 +27,9 @@ export function DayReport({ report }: { report: PeriodReport }): ReactNode {
       {day?.isComplete === false && (
         <Banner icon="alert-circle-outline" message={t('analytics.night.incomplete')} />
       )}
+      {names.some((name) => metrics[name].change !== null) && (
+        <SectionTitle title={t('analytics.night.comparison')} />
+      )}
       {names.length > 0 && (
         <Row wrap gap="md" align="stretch">
           {names.map((name) => (
@@ -39,7 +43,7 @@ export function DayReport({ report }: { report: PeriodReport }): ReactNode {
           ))}
         </Row>
       )}
-      <LoudestClipsCard clips={loudestClips} />
+      <LoudestClipsCard clips={loudestClips} unit="day" />
       {(day === null || sessions.length > 1) && <JournalCard sessions={sessions} />}
     </>
   );

@@ -16,7 +16,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** From least to most sleep. */
 const LEVELS = [
-  { minGoalFraction: 0, background: 'primarySurface', text: 'text' },
+  { minGoalFraction: 0, background: 'control', text: 'text' },
   { minGoalFraction: 0.85, background: 'primaryGlow', text: 'text' },
   { minGoalFraction: 0.93, background: 'primary', text: 'text' },
   { minGoalFraction: 1, background: 'success', text: 'textOnLight' },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getPhaseMinutes } from '@/domain/analytics/nightStatistics';
 import type { SleepDay } from '@/domain/analytics/sleepDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenSession } from '@/hooks/useOpenSession';
@@ -27,11 +28,12 @@ interface NightCardProps {
 
 export function NightCard({ day, segments }: NightCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatPercent, formatTime } = useFormatter();
+  const { formatDuration, formatMinuteOfDay, formatPercent } = useFormatter();
   const openSession = useOpenSession();
   const goalMinutes = useProfile().goalHours * 60;
   const { asleepMinutes, mainSession: session } = day;
   const goalFraction = asleepMinutes / goalMinutes;
+  const phaseMinutes = getPhaseMinutes(day);
   return (
     <Card
       title={t('analytics.night.title')}
@@ -52,25 +54,29 @@ export function NightCard({ day, segments }: NightCardProps): ReactNode {
         </Column>
       </Row>
       {segments.length > 0 && (
-        <PhaseChart interval={session} segments={segments} height={CHART_HEIGHT} />
+        <PhaseChart
+          interval={{ start: segments[0].start, end: segments[segments.length - 1].end }}
+          segments={segments}
+          height={CHART_HEIGHT}
+        />
       )}
       <Row justify="space-between">
         <Stat
           size="titleSmall"
           label={t('sleep.facts.bedtime')}
-          value={formatTime(session.start, session.timeZone)}
+          value={formatMinuteOfDay(day.bedtimeMinute)}
         />
         <Stat
           size="titleSmall"
           align="right"
           label={t('sleep.facts.wakeTime')}
-          value={formatTime(session.end, session.timeZone)}
+          value={formatMinuteOfDay(day.wakeMinute)}
         />
       </Row>
-      {session.phaseMinutes && (
+      {phaseMinutes && (
         <>
           <Divider />
-          <PhaseShares phaseMinutes={session.phaseMinutes} />
+          <PhaseShares phaseMinutes={phaseMinutes} />
         </>
       )}
     </Card>

@@ -38,7 +38,7 @@ export function TrendReport({ unit, report, hasLockedNights }: TrendReportProps)
       {hasLockedNights && <UpgradeCard feature="history" />}
       <DebtCard {...trend} />
       <SnoreMinutesCard {...trend} />
-      <LoudestClipsCard clips={report.loudestClips} />
+      <LoudestClipsCard clips={report.loudestClips} unit={unit} />
       <JournalCard sessions={report.sessions} />
       {!canViewDashboard && <UpgradeCard feature="dashboard" />}
       {dashboard && (

@@ -9,6 +9,7 @@ import {
 
 import { AdviceRow } from './AdviceRow';
 import { AssociationCard } from './AssociationCard';
+import { FactorRow } from './FactorRow';
 import { SectionTitle } from '../analytics/SectionTitle';
 import { UpgradeCard } from '../analytics/UpgradeCard';
 import { Card } from '../ui/Card';
@@ -35,14 +36,30 @@ export function AssociationSection({
         </Card>
       );
     }
+    const similarAssociations = associations.filter(({ direction }) => direction === 'similar');
+    const notableAssociations = associations.filter(({ direction }) => direction !== 'similar');
     return (
       <>
         <Text variant="caption" color="textMuted">
           {t('coach.patterns.description', { dayCount: ASSOCIATION_DAY_COUNT })}
         </Text>
-        {associations.map((association, index) => (
+        {notableAssociations.map((association, index) => (
           <AssociationCard key={index} {...association} />
         ))}
+        {similarAssociations.length > 0 && (
+          <Card title={t('coach.patterns.similar')}>
+            {similarAssociations.map(({ factor, withFactor, withoutFactor }, index) => (
+              <FactorRow
+                key={index}
+                factor={factor}
+                subtitle={t('coach.patterns.counts', {
+                  withCount: withFactor.nightCount,
+                  withoutCount: withoutFactor.nightCount,
+                })}
+              />
+            ))}
+          </Card>
+        )}
       </>
     );
   }

@@ -40,9 +40,9 @@ export function BodyClockCard({ plan }: { plan: TonightPlan }): ReactNode {
           wake: formatMinuteOfDay(plan.wakeMinute),
         })}
       </Text>
-      {plan.idealBedtimeMinute !== plan.bedtimeMinute && (
+      {plan.unreachedTarget !== null && (
         <Text variant="caption" color="textSecondary">
-          {t('coach.bodyClock.gradual', {
+          {t(`coach.bodyClock.unreached.${plan.unreachedTarget}`, {
             time: formatMinuteOfDay(plan.idealBedtimeMinute),
             limit: formatDuration(MAX_SHIFT_MINUTES),
           })}

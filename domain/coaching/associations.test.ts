@@ -40,7 +40,7 @@ it('treats a bedtime after midnight as later than one before it', () => {
   ]);
 });
 
-it('classifies a difference under 10 minutes as similar', () => {
+it('classifies a difference under 15 minutes as similar', () => {
   expect(
     compareGroups(repeatNight(4), repeatNight(4, { soundTitle: 'Rain', asleepMinutes: 475 })),
   ).toMatchObject([{ factor: { type: 'sound' }, direction: 'similar' }]);

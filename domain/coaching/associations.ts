@@ -8,7 +8,7 @@ import { computeCircularMean, getCircularDifference } from '../time/timeOfDay';
 
 export const ASSOCIATION_DAY_COUNT = 90;
 export const MIN_GROUP_NIGHT_COUNT = 4;
-const MIN_NOTABLE_DIFFERENCE_MINUTES = 10;
+const MIN_NOTABLE_DIFFERENCE_MINUTES = 15;
 
 export type Factor =
   { type: 'tag'; tag: SleepTag } | { type: 'lateBedtime'; afterMinute: number } | { type: 'sound' };

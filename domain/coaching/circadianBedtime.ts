@@ -26,10 +26,12 @@ interface SleepRhythm {
 export interface CircadianBedtime {
   bedtimeMinute: number;
   usualBedtimeMinute: number;
-  /** The bedtime that successive shifts converge on. */
+  /** The bedtime that successive shifts converge on, once the debt is recovered. */
   idealBedtimeMinute: number;
   /** From the usual bedtime to tonight's; negative is earlier. */
   shiftMinutes: number;
+  /** What the 30-minute limit leaves out of reach tonight. */
+  unreachedTarget: 'idealBedtime' | 'recovery' | null;
   midSleepMinute: number;
   wakeMinute: number;
 }
@@ -81,17 +83,20 @@ export function planBedtime(
     measureRhythm(nights.slice(-RECENT_NIGHT_COUNT), schedule.goalHours) ??
     getScheduledRhythm(schedule);
   const wakeMinute = toMinuteOfDay(schedule.targetWake);
-  const idealShiftMinutes =
-    Math.min(
-      getCircularDifference(usualBedtimeMinute, naturalBedtimeMinute),
-      getCircularDifference(usualBedtimeMinute, wakeMinute - inBedMinutes),
-    ) - recoveryMinutes;
-  const shiftMinutes = clamp(idealShiftMinutes, -MAX_SHIFT_MINUTES, MAX_SHIFT_MINUTES);
+  const idealShiftMinutes = Math.min(
+    getCircularDifference(usualBedtimeMinute, naturalBedtimeMinute),
+    getCircularDifference(usualBedtimeMinute, wakeMinute - inBedMinutes),
+  );
+  const requiredShiftMinutes = idealShiftMinutes - recoveryMinutes;
+  const limitedTarget =
+    Math.abs(idealShiftMinutes) > MAX_SHIFT_MINUTES ? 'idealBedtime' : 'recovery';
+  const shiftMinutes = clamp(requiredShiftMinutes, -MAX_SHIFT_MINUTES, MAX_SHIFT_MINUTES);
   return {
     bedtimeMinute: normalizeMinute(usualBedtimeMinute + shiftMinutes),
     usualBedtimeMinute: normalizeMinute(usualBedtimeMinute),
     idealBedtimeMinute: normalizeMinute(usualBedtimeMinute + idealShiftMinutes),
     shiftMinutes,
+    unreachedTarget: shiftMinutes === requiredShiftMinutes ? null : limitedTarget,
     midSleepMinute: normalizeMinute(midSleepMinute),
     wakeMinute,
   };

@@ -37,6 +37,7 @@ describe('planTonight', () => {
     expect(buildPlan(nights)).toMatchObject({
       debtMinutes: 60,
       recoveryMinutes: 60,
+      unreachedTarget: 'recovery',
       bedtime: '22:30',
     });
   });
@@ -44,6 +45,7 @@ describe('planTonight', () => {
   it('moves a late sleeper 30 minutes toward the wake time', () => {
     expect(buildPlan(repeatNight(5, { bedtime: '01:00', wakeTime: '09:00' }))).toMatchObject({
       bedtime: '00:30',
+      unreachedTarget: 'idealBedtime',
       idealBedtime: '23:00',
     });
   });

@@ -15,7 +15,7 @@ import { BASELINE_NIGHT_COUNT } from '../scores/sleepDebt';
 import { getCircularDifference, getMinutesUntil, toMinuteOfDay } from '../time/timeOfDay';
 
 const MAX_TIP_COUNT = 4;
-const GOAL_TOLERANCE_MINUTES = 15;
+const GOAL_TOLERANCE_MINUTES = 10;
 const IRREGULAR_DEVIATION_MINUTES = 30;
 const WEEKEND_SHIFT_MINUTES = 60;
 const SLOW_ONSET_MINUTES = 30;

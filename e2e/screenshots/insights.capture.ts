@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { buildNightSeries, repeatNight } from '@/dev/testing/nightSeries';
+import { buildNightSeries } from '@/dev/testing/nightSeries';
 
 import { test } from './fixtures';
 import { becomePremium } from '../support/account';
@@ -21,7 +21,7 @@ test('insights of a new user', async ({ page, phone, t, capture }) => {
     buildNightSeries('2038-01-08', [
       { source: 'manual' },
       null,
-      ...repeatNight(1, { source: 'manual', bedtime: '00:10' }),
+      { source: 'manual', bedtime: '00:10' },
     ]),
   );
   await capture('analytics-manual', { height: 1900 });

@@ -77,6 +77,12 @@ describe('locked history', () => {
     expect(JSON.stringify(period)).not.toContain('"asleepMinutes":300');
   });
 
+  it('does not contribute to the debt of unlocked dates', async () => {
+    const { report } = await loadPeriod(NIGHTS);
+
+    expect(report.metrics.debt).toMatchObject({ series: [0, 0, 0, 0, 0, 0, 0], change: 0 });
+  });
+
   it('has no report and ends paging', async () => {
     expect(await loadPeriod(NIGHTS, { lastDate: '2025-02-24' })).toMatchObject({
       report: null,

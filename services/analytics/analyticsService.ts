@@ -6,7 +6,7 @@ import {
   type Metrics,
 } from '@/domain/analytics/metrics';
 import { addPeriods, getPeriodRange, type PeriodUnit } from '@/domain/analytics/periods';
-import { groupSleepDays, type SleepDay } from '@/domain/analytics/sleepDays';
+import { groupSleepDays, isNap, type SleepDay } from '@/domain/analytics/sleepDays';
 import { isDateLocked, type Limits } from '@/domain/entitlement/limits';
 import { DEBT_DAY_COUNT } from '@/domain/scores/sleepDebt';
 import { listClipsLoudestFirst } from '@/domain/snoring/snoreEvents';
@@ -45,7 +45,7 @@ export interface PeriodReport {
   sessions: EndedSession[];
   metrics: Metrics;
   loudestClips: SessionClip[];
-  /** The main session's phases; empty unless the period is a day. */
+  /** The night's phases, without naps; empty unless the period is a day. */
   segments: PhaseSegment[];
   /** Null without premium or without a complete night. */
   dashboard: Dashboard | null;
@@ -69,7 +69,7 @@ interface Dependencies {
   profile: ProfileService;
 }
 
-/** No result holds a night, clip or average of a locked date. */
+/** Locked dates are absent from every result, and from its averages, debt and comparisons. */
 export interface AnalyticsService {
   loadPeriod(selection: PeriodSelection, access: HistoryAccess): Promise<Period>;
   listUnlockedDays(range: DateRange, access: HistoryAccess): Promise<SleepDay[]>;
@@ -89,6 +89,11 @@ function selectLoudestClips(events: SnoreEvent[], sessions: EndedSession[]): Ses
 }
 
 export function createAnalyticsService({ history, profile }: Dependencies): AnalyticsService {
+  async function listNightSegments({ sessions }: SleepDay): Promise<PhaseSegment[]> {
+    const nightSessions = sessions.filter((session) => !isNap(session, profile.getProfile()));
+    return (await Promise.all(nightSessions.map(({ id }) => history.listSegments(id)))).flat();
+  }
+
   async function loadReport(
     unit: PeriodUnit,
     lastDate: LocalDate,
@@ -98,14 +103,15 @@ export function createAnalyticsService({ history, profile }: Dependencies): Anal
     if (dates.length === 0) return null;
     const range = { firstDate: dates[0], lastDate };
     const previousRange = getPeriodRange(unit, addPeriods(lastDate, unit, -1));
-    const { firstDate } = getTrailingRange(previousRange.firstDate, DEBT_DAY_COUNT);
+    const debtRange = getTrailingRange(previousRange.firstDate, DEBT_DAY_COUNT);
+    const [firstDate] = listUnlockedDates({ ...debtRange, lastDate }, access);
     const storedSessions = await history.listSessions({ firstDate, lastDate });
     const snoreEvents = await history.listSnoreEvents(range);
 
     const schedule = profile.getProfile();
     const debtDays = groupSleepDays(storedSessions, schedule);
     const entries = buildDateEntries(dates, debtDays);
-    const previousEntries = buildDateEntries(listUnlockedDates(previousRange, access), debtDays);
+    const previousEntries = buildDateEntries(listDates(previousRange), debtDays);
     const days = entries.flatMap(({ day }) => day ?? []);
     const sessions = storedSessions.filter(({ sleepDate }) => isDateInRange(sleepDate, range));
     const hasHypnogram = unit === 'day' && days.length > 0;
@@ -120,7 +126,7 @@ export function createAnalyticsService({ history, profile }: Dependencies): Anal
         goalHours: schedule.goalHours,
       }),
       loudestClips: selectLoudestClips(snoreEvents, sessions),
-      segments: hasHypnogram ? await history.listSegments(days[0].mainSession.id) : [],
+      segments: hasHypnogram ? await listNightSegments(days[0]) : [],
       dashboard: access.limits.canViewDashboard ? buildDashboard(days, snoreEvents) : null,
     };
   }
