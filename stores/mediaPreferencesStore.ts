@@ -1,13 +1,13 @@
 import type { StoreApi } from 'zustand';
 
+import type { LanguageFilter } from '@/types/library';
 import type { TimerSetting, VoiceChoice } from '@/types/playback';
-import type { Language } from '@/types/profile';
 
 import { createPersistedStore, type PersistenceDependencies } from './createPersistedStore';
 
 export interface MediaPreferences {
   /** Null follows the app's language. */
-  libraryLanguage: Language | 'all' | null;
+  libraryLanguage: LanguageFilter | null;
   backgroundSoundId: string | null;
   backgroundVolume: number;
   /** Null until the user has been offered the choice. */

@@ -20,7 +20,7 @@ export default function TabsLayout(): ReactNode {
           </View>
         )}
       />
-      <MiniPlayer tabBarHeight={tabBarHeight} />
+      <MiniPlayer bottomOffset={tabBarHeight} />
     </HasMiniPlayerContext>
   );
 }

@@ -15,8 +15,8 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** Floats above a tab bar of the given height while a track or a mix is active. */
-export function MiniPlayer({ tabBarHeight }: { tabBarHeight: number }): ReactNode {
+/** Floats above the tab bar or the home indicator while a track or a mix is active. */
+export function MiniPlayer({ bottomOffset }: { bottomOffset: number }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const { playback } = useServices();
@@ -30,7 +30,7 @@ export function MiniPlayer({ tabBarHeight }: { tabBarHeight: number }): ReactNod
     <Row
       role="region"
       aria-label={t('player.nowPlaying')}
-      style={[styles.bar, { bottom: tabBarHeight + spacing.sm }]}
+      style={[styles.bar, { bottom: bottomOffset + spacing.sm }]}
     >
       <Touchable style={styles.summary} onPress={() => router.navigate(href)}>
         {coverTrack && <Cover track={coverTrack} style={styles.cover} />}

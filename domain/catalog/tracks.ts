@@ -23,6 +23,10 @@ export function isBundled(track: CatalogTrack): boolean {
   return 'audioAssetId' in track.origin;
 }
 
+export function hasTranscript({ origin, transcriptUrl }: CatalogTrack): boolean {
+  return ('transcript' in origin ? origin.transcript : transcriptUrl) !== null;
+}
+
 export function isNarrated({ kind }: Pick<Track, 'kind'>): boolean {
   return kind === 'story' || kind === 'kidsStory' || kind === 'meditation';
 }

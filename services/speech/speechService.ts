@@ -1,5 +1,6 @@
 import { getPrimaryLanguage } from '@/domain/catalog/tracks';
 import { listSpokenSentences } from '@/domain/playback/transcript';
+import { selectBestVoice } from '@/domain/playback/voices';
 import type { Transcript } from '@/types/catalog';
 import type { CatalogTrack, LoadOptions, TrackMedia } from '@/types/media';
 import type { PlatformServices } from '@/types/platform';
@@ -8,12 +9,6 @@ import type { FileLocation } from '@/types/platform/storage';
 
 import { readTranscript } from '../downloads/trackFiles';
 import type { PreviewPlayer } from '../preview/previewPlayer';
-
-const QUALITY_RANKS: Record<DeviceVoice['quality'], number> = {
-  premium: 0,
-  enhanced: 1,
-  default: 2,
-};
 
 type PlatformDependency =
   'appLifecycle' | 'createUuid' | 'fileStore' | 'logger' | 'speechSynthesizer';
@@ -119,8 +114,7 @@ export function createSpeechService(dependencies: Dependencies): SpeechService {
         logger.logError(`Listing the voices for "${language}" failed.`, error);
         return [];
       });
-      voices.sort((first, second) => QUALITY_RANKS[first.quality] - QUALITY_RANKS[second.quality]);
-      return voices[0] ?? null;
+      return selectBestVoice(voices);
     },
     async previewVoice(voiceId, text, signal) {
       const destination = createTemporaryLocation();

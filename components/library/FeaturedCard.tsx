@@ -1,0 +1,59 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useOpenTrack } from '@/hooks/useOpenTrack';
+import { colors, radii, spacing } from '@/theme';
+import type { LibraryKind } from '@/types/library';
+import type { CatalogTrack } from '@/types/media';
+
+import { TrackArtwork } from './TrackArtwork';
+import { TrackCaption } from './TrackCaption';
+import { IconBadge } from '../ui/IconBadge';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export function FeaturedCard({
+  kind,
+  track,
+}: {
+  kind: LibraryKind;
+  track: CatalogTrack;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { openTrack } = useOpenTrack();
+  return (
+    <Touchable style={styles.card} onPress={() => openTrack(track)}>
+      <TrackArtwork track={track} badgeInset={spacing.md} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={[colors.backgroundClear, colors.scrim, colors.scrim]}
+        locations={[0.42, 0.75, 1]}
+        style={StyleSheet.absoluteFill}
+      />
+      <Row gap="md">
+        <Column fill>
+          <Text variant="overline" color="accent">
+            {t(`library.featured.${kind}`)}
+          </Text>
+          <Text variant="title" numberOfLines={3}>
+            {track.title}
+          </Text>
+          <TrackCaption track={track} />
+        </Column>
+        <IconBadge icon="play" tone="primary" size={52} />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 256,
+    justifyContent: 'flex-end',
+    padding: spacing.lg,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+  },
+});

@@ -1,0 +1,39 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/hooks/useServices';
+import type { Series } from '@/types/library';
+
+import { Shelf } from './Shelf';
+import { Tile } from './Tile';
+
+export function MusicShelf({
+  title,
+  collections,
+}: {
+  title: string;
+  collections: Series[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { catalog } = useServices();
+  return (
+    <Shelf title={title}>
+      {collections.map(({ name, tracks }) => (
+        <Tile
+          key={name}
+          // A collection is locked or unavailable only when all of its pieces are.
+          coverTrack={
+            tracks.find((track) => catalog.getAvailability(track) === 'playable') ?? tracks[0]
+          }
+          title={name}
+          caption={t('library.pieceCount', { count: tracks.length })}
+          onPress={() =>
+            router.navigate({ pathname: '/collection', params: { kind: 'music', series: name } })
+          }
+        />
+      ))}
+    </Shelf>
+  );
+}

@@ -1,0 +1,48 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectTracks } from '@/domain/library/collections';
+import { groupByCategory } from '@/domain/library/sections';
+import { useLanguageFilter } from '@/hooks/useLibrary';
+import { useTrackText } from '@/hooks/useTrackText';
+import { LIBRARY_KINDS } from '@/types/library';
+import type { CatalogTrack } from '@/types/media';
+
+import { SectionTitle } from './SectionTitle';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Stack';
+
+/** The themes of `tracks`, for a user who has not typed anything yet. */
+export function SearchSuggestions({ tracks }: { tracks: CatalogTrack[] }): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const language = useLanguageFilter();
+  const { formatCategory } = useTrackText();
+  return (
+    <Column gap="md">
+      {LIBRARY_KINDS.map((kind) => {
+        const groups = groupByCategory(selectTracks(tracks, { kind }, language));
+        if (groups.length === 0) return null;
+        return (
+          <Column key={kind}>
+            <SectionTitle title={t(`library.tabs.${kind}`)} />
+            <Row wrap gap="sm">
+              {groups.map(([category]) => (
+                <Button
+                  key={category}
+                  variant="secondary"
+                  size="small"
+                  label={formatCategory(category)}
+                  onPress={() =>
+                    router.navigate({ pathname: '/collection', params: { kind, category } })
+                  }
+                />
+              ))}
+            </Row>
+          </Column>
+        );
+      })}
+    </Column>
+  );
+}

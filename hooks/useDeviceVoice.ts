@@ -1,0 +1,41 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import type { CatalogTrack } from '@/types/media';
+import type { DeviceVoice } from '@/types/platform/audio';
+
+import { useServices } from './useServices';
+
+/** Null when no voice of the phone can read `track`. Loads again on return from Settings. */
+export function useDeviceVoice(track: CatalogTrack): DeviceVoice | null {
+  const { speech } = useServices();
+  const query = useQuery({
+    queryKey: ['deviceVoice', track.id],
+    queryFn: () => speech.findBestVoice(track),
+  });
+  return query.data ?? null;
+}
+
+/** Reads `text` aloud while playback waits. Unmounting ends the preview. */
+export function useVoicePreview(text: string): {
+  isPreviewing: boolean;
+  previewVoice(voiceId: string): void;
+} {
+  const { playback, speech } = useServices();
+  const controller = useRef<AbortController | null>(null);
+  useEffect(() => () => controller.current?.abort(), []);
+
+  const preview = useMutation({
+    async mutationFn(voiceId: string) {
+      const wasPlaying = playback.store.getState().isPlaying;
+      controller.current = new AbortController();
+      playback.pause();
+      try {
+        await speech.previewVoice(voiceId, text, controller.current.signal);
+      } finally {
+        if (wasPlaying) await playback.resume();
+      }
+    },
+  });
+  return { isPreviewing: preview.isPending, previewVoice: preview.mutate };
+}
