@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { becomePremium, signIn } from './support/account';
+import { becomePremium, completeSignIn } from './support/account';
 import { expect, test } from './support/fixtures';
 import {
   getPositionSec,
@@ -141,12 +141,12 @@ test('the language filter changes the stories and keeps the music', async ({ pag
   await expect(findButton(page, /^Moonlit Piano/)).toBeVisible();
 });
 
-test('a locked title opens the paywall, and plays on return with premium', async ({ page }) => {
+test('a locked title opens the paywall, and plays after the purchase', async ({ page, phone }) => {
   await openTitle(page, PREMIUM_STORY.title);
   await expect(page).toHaveURL(/paywall\?feature=library/);
 
-  await becomePremium(page);
-  await findButton(page, 'Close').click();
+  await phone.pressButton('Start free trial');
+  await completeSignIn(page);
 
   await expect(findHeading(page, PREMIUM_STORY.title)).toBeVisible();
   await waitUntilPlaying(page);
@@ -163,8 +163,7 @@ test('a revoked token leads to sign-in and back to the story', async ({ page }) 
 
   await openTitle(page, PREMIUM_STORY.title);
   await expect(page).toHaveURL(/sign-in/);
-  await signIn(page, email);
-  await findButton(page, 'Close').click();
+  await completeSignIn(page, email);
 
   await waitUntilPlaying(page);
 });

@@ -1,10 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { isHighQuality } from '@/domain/playback/voices';
 import type { CatalogTrack } from '@/types/media';
 import type { DeviceVoice } from '@/types/platform/audio';
 
+import { useMediaPreferences } from './useLibrary';
 import { useServices } from './useServices';
+
+/** iOS cannot present a sheet while the Player is still sliding in. */
+const OFFER_DELAY_MS = 800;
 
 /** Null when no voice of the phone can read `track`. Loads again on return from Settings. */
 export function useDeviceVoice(track: CatalogTrack): DeviceVoice | null {
@@ -14,6 +19,17 @@ export function useDeviceVoice(track: CatalogTrack): DeviceVoice | null {
     queryFn: () => speech.findBestVoice(track),
   });
   return query.data ?? null;
+}
+
+/** True while the user has never chosen a voice and `deviceVoice` is worth offering. */
+export function useShouldOfferVoice(deviceVoice: DeviceVoice | null): boolean {
+  const { voice } = useMediaPreferences();
+  const [hasDelayPassed, setHasDelayPassed] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasDelayPassed(true), OFFER_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return hasDelayPassed && voice === null && isHighQuality(deviceVoice);
 }
 
 /** Reads `text` aloud while playback waits. Unmounting ends the preview. */

@@ -10,6 +10,7 @@ import type { Logger } from '@/types/platform/system';
 
 // Without keepAudioSessionActive, pausing the last player on iOS would also end microphone capture.
 const PLAYER_OPTIONS = { updateInterval: 500, keepAudioSessionActive: true };
+const END_TOLERANCE_SEC = 0.1;
 
 function getPlayerState(status: AudioStatus, player: NativePlayer): PlayerStatus['state'] {
   if (status.error) return 'failed';
@@ -17,6 +18,9 @@ function getPlayerState(status: AudioStatus, player: NativePlayer): PlayerStatus
   // Android reports `playing` while it buffers, but not `isLoaded`.
   if (!status.isLoaded) return 'loading';
   if (status.playing) return 'playing';
+  // iOS can report the stop at the end of a file before it reports `didJustFinish`.
+  const isAtEnd = status.duration > 0 && status.duration - status.currentTime < END_TOLERANCE_SEC;
+  if (isAtEnd && !status.loop) return 'finished';
   // `isBuffering` cannot tell a stall from a pause: iOS also sets it for a paused, empty buffer.
   return player.paused ? 'paused' : 'loading';
 }
@@ -27,6 +31,7 @@ function adaptPlayer(player: NativePlayer, onRelease: () => void): AudioPlayer {
     pause: () => player.pause(),
     // The default tolerance on iOS is infinite, which could miss the start of a sentence.
     seekTo: (positionSec) => player.seekTo(positionSec, 0, 0),
+    replaceSource: (source) => player.replace(source),
     setGain(gain) {
       player.volume = gain;
     },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAvailability } from '@/hooks/useCatalog';
 import { useOpenTrack } from '@/hooks/useOpenTrack';
 import { colors, radii, spacing } from '@/theme';
 import type { LibraryKind } from '@/types/library';
@@ -24,6 +25,7 @@ export function FeaturedCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { openTrack } = useOpenTrack();
+  const isPlayable = useAvailability(track) === 'playable';
   return (
     <Touchable style={styles.card} onPress={() => openTrack(track)}>
       <TrackArtwork track={track} badgeInset={spacing.md} style={StyleSheet.absoluteFill} />
@@ -42,7 +44,7 @@ export function FeaturedCard({
           </Text>
           <TrackCaption track={track} />
         </Column>
-        <IconBadge icon="play" tone="primary" size={52} />
+        <IconBadge icon="play" tone={isPlayable ? 'primary' : 'onImage'} size={52} />
       </Row>
     </Touchable>
   );

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  artwork: { aspectRatio: 1.6 },
+  artwork: { aspectRatio: 4 / 3 },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -65,5 +65,5 @@ export function SeriesHeader({ tracks }: { tracks: CatalogTrack[] }): ReactNode 
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.lg },
-  cover: { aspectRatio: 1.5, borderRadius: radii.card },
+  cover: { aspectRatio: 4 / 3, borderRadius: radii.card },
 });

@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { isHighQuality } from '@/domain/playback/voices';
 import { useTrack } from '@/hooks/useCatalog';
-import { useDeviceVoice } from '@/hooks/useDeviceVoice';
+import { useDeviceVoice, useShouldOfferVoice } from '@/hooks/useDeviceVoice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMediaPreferences } from '@/hooks/useLibrary';
 import { useMediaAction } from '@/hooks/useMediaAction';
@@ -75,7 +74,7 @@ export function PlayerActions({
   const deviceVoice = useDeviceVoice(track);
   const timerCaption = useTimerCaption();
   const [openedSheet, setOpenedSheet] = useState<'timer' | 'background' | 'voice' | null>(null);
-  const shouldOfferVoice = isActive && voice === null && isHighQuality(deviceVoice);
+  const shouldOfferVoice = useShouldOfferVoice(deviceVoice) && isActive;
   const sheet = openedSheet ?? (shouldOfferVoice ? 'voice' : null);
   const closeSheet = (): void => setOpenedSheet(null);
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions } from 'react-native';
+import { PixelRatio } from 'react-native';
 
 import { findSentenceIndex } from '@/domain/playback/transcript';
 import { useAvailability } from '@/hooks/useCatalog';
@@ -97,6 +97,6 @@ export function SpokenText({
   }
 
   // A constant height keeps the title still from one sentence to the next.
-  const minHeight = lineCount * SENTENCE_STYLE.lineHeight * Dimensions.get('window').fontScale;
+  const minHeight = lineCount * SENTENCE_STYLE.lineHeight * PixelRatio.getFontScale();
   return <Column style={{ minHeight }}>{renderContent()}</Column>;
 }

@@ -8,6 +8,7 @@ import { createListeners, type Listeners } from '../fakes/listeners';
 
 /** Exceeds the half second by which the browser clock rounds real time. */
 const MIN_SKIP_MS = 600;
+const LOADING_STATUS: PlayerStatus = { state: 'loading', positionSec: 0, durationSec: 0 };
 
 /** Emits the seconds that the fake clock gains on real time. */
 function watchClockSkips(clock: FakeClock): Listeners<number> {
@@ -29,7 +30,7 @@ function followClockSkips(
   skips: Listeners<number>,
 ): AudioPlayer {
   const listeners = createListeners<PlayerStatus>();
-  let status: PlayerStatus = { state: 'loading', positionSec: 0, durationSec: 0 };
+  let status = LOADING_STATUS;
   let isPlaying = false;
   let pendingSeek: ReturnType<typeof setTimeout> | undefined;
 
@@ -39,9 +40,13 @@ function followClockSkips(
     return listeners.emit(status);
   }
 
-  function seekTo(positionSec: number): Promise<void> {
+  function cancelPendingSeek(): void {
     clearTimeout(pendingSeek);
     pendingSeek = undefined;
+  }
+
+  function seekTo(positionSec: number): Promise<void> {
+    cancelPendingSeek();
     status = { ...status, positionSec };
     return player.seekTo(positionSec);
   }
@@ -73,8 +78,13 @@ function followClockSkips(
       isPlaying = false;
       player.pause();
     },
+    replaceSource(source) {
+      cancelPendingSeek();
+      status = LOADING_STATUS;
+      player.replaceSource(source);
+    },
     release() {
-      clearTimeout(pendingSeek);
+      cancelPendingSeek();
       subscriptions.forEach((unsubscribe) => unsubscribe());
       player.release();
     },

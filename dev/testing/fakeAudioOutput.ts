@@ -49,6 +49,10 @@ export function createFakeAudioOutput(clock: Clock): FakeAudioOutput {
       play: () => void player.reportStatus({ state: 'playing' }),
       pause: () => void player.reportStatus({ state: 'paused' }),
       seekTo: (positionSec) => player.reportStatus({ positionSec }),
+      replaceSource(nextSource) {
+        player.source = nextSource;
+        void player.reportStatus({ state: 'paused', positionSec: 0 });
+      },
       setGain: (gain) => (player.gain = gain),
       showOnLockScreen: (metadata) => (player.lockScreenMetadata = metadata),
       subscribe: listeners.subscribe,

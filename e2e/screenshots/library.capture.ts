@@ -87,6 +87,7 @@ test('a kids’ story', async ({ page, phone, t, capture }) => {
   );
   await phone.launch(`/player/${KIDS_STORY.id}`);
   await phone.pressButton(t('player.play'));
+  await page.getByRole('dialog').waitFor();
   await capture('player-voice');
   await page.getByRole('radio').nth(1).click();
   await page.getByText(t('player.voice.fallback')).waitFor();

@@ -19,7 +19,10 @@ interface ChannelListener {
 }
 
 /** One player, without the positions that it reports before a seek has taken effect. */
-export interface Channel extends Pick<AudioPlayer, 'showOnLockScreen' | 'release'> {
+export interface Channel extends Pick<
+  AudioPlayer,
+  'replaceSource' | 'showOnLockScreen' | 'release'
+> {
   id: string;
   setPlaying(shouldPlay: boolean): void;
   seekTo(positionSec: number): Promise<void>;
@@ -36,6 +39,7 @@ export function createChannel(
   let pendingSeekCount = 0;
   let shouldPlay = false;
   let wasPlaying = false;
+  let hasFinished = false;
   let appliedGain: number | null = null;
 
   function startPlayer(): void {
@@ -61,7 +65,13 @@ export function createChannel(
 
   function handleStatus(status: PlayerStatus): void {
     const { state } = status;
-    if (state === 'failed' || state === 'finished') return onStatus(status);
+    if (state === 'failed') return onStatus(status);
+    if (hasFinished && state !== 'playing') return;
+    hasFinished = state === 'finished';
+    if (hasFinished) {
+      wasPlaying = false;
+      return onStatus(status);
+    }
     if (!isAtStartPosition) {
       // A player can seek only once it has loaded.
       if (state !== 'loading' && pendingSeekCount === 0) void seekTo(startSec);
@@ -81,6 +91,10 @@ export function createChannel(
     id,
     seekTo,
     showOnLockScreen: player.showOnLockScreen,
+    replaceSource(nextSource) {
+      player.replaceSource(nextSource);
+      appliedGain = null;
+    },
     setPlaying(nextValue) {
       shouldPlay = nextValue;
       if (!shouldPlay) player.pause();

@@ -126,6 +126,18 @@ test('music continues with the next playable piece of its collection', async () 
   expect(getPlayerPositionSec(app)).toBe(5);
 });
 
+test('the next piece reuses the player, and a repeated end event does not skip it', async () => {
+  const app = await playTrack('piece-1');
+  const [player] = app.platform.audioOutput.players;
+
+  await player.reportStatus({ state: 'finished' });
+  await player.reportStatus({ state: 'finished' });
+  await app.advanceSec(1);
+
+  expect(app.platform.audioOutput.players).toEqual([player]);
+  expect(player.source.uri).toBe('http://api.test/tracks/piece-3/file');
+});
+
 test.each([
   [null, 'piece-3', []],
   [60, 'piece-1', [100]],

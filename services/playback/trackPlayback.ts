@@ -18,6 +18,7 @@ import { resolveCover } from '../catalog/cover';
 import type { LibraryService } from '../library/libraryService';
 
 const CHANNEL_ID = 'track';
+const CHANNEL_OPTIONS = { id: CHANNEL_ID, isLooping: false, getGain: () => 1 };
 /** A player that is moved to its very end does not always report that it finished. */
 const END_MARGIN_SEC = 1;
 
@@ -67,7 +68,7 @@ export function createTrackPlayback(
     const nextPiece = listFollowingPieces(track, catalog.store.getState().tracks, timer).find(
       (piece) => catalog.getAvailability(piece) === 'playable',
     );
-    if (nextPiece) return void load(nextPiece);
+    if (nextPiece) return void loadAt(nextPiece, 0);
     bookmark?.recordCompletion();
     progressStore.setState(({ durationSec }) => ({ positionSec: durationSec }));
     setStatus('finished');
@@ -75,10 +76,9 @@ export function createTrackPlayback(
     transport.removeChannel(CHANNEL_ID);
   }
 
-  function handleStatus(
-    track: CatalogTrack,
-    { state, positionSec, durationSec }: PlayerStatus,
-  ): void {
+  function handleStatus({ state, positionSec, durationSec }: PlayerStatus): void {
+    const track = getActiveTrack()?.track;
+    if (!track || runningLoad) return;
     if (state === 'failed') return handleFailure();
     if (state === 'finished') return handleFinish(track);
     if (state === 'loading') return setStatus('buffering');
@@ -103,14 +103,9 @@ export function createTrackPlayback(
       subtitle: track.series ?? i18n.t(`player.kinds.${track.kind}`),
       artworkUri: typeof cover === 'string' ? cover : null,
     });
-    transport.addChannel({
-      id: CHANNEL_ID,
-      source,
-      startSec,
-      isLooping: false,
-      getGain: () => 1,
-      onStatus: (status) => handleStatus(track, status),
-    });
+    // The next piece reuses the player, as Android starts no media service in the background.
+    if (transport.hasChannel(CHANNEL_ID)) transport.replaceSource(CHANNEL_ID, source);
+    else transport.addChannel({ ...CHANNEL_OPTIONS, source, startSec, onStatus: handleStatus });
     backgroundSound.start();
   }
 
@@ -121,16 +116,13 @@ export function createTrackPlayback(
     transport.removeChannel(CHANNEL_ID);
   }
 
-  function getStartSec(track: CatalogTrack): number {
-    if (isNarrated(track)) return library.getResumeSec(track.id);
-    const isReloading =
-      getActiveTrack()?.track.id === track.id && !transport.hasChannel(CHANNEL_ID);
-    return isReloading && !hasFinished() ? progressStore.getState().positionSec : 0;
+  function load(track: CatalogTrack): Promise<MediaOutcome> {
+    const shownSec = hasFinished() ? 0 : progressStore.getState().positionSec;
+    unload();
+    return loadAt(track, isNarrated(track) ? library.getResumeSec(track.id) : shownSec);
   }
 
-  async function load(track: CatalogTrack): Promise<MediaOutcome> {
-    const positionSec = getStartSec(track);
-    unload();
+  async function loadAt(track: CatalogTrack, positionSec: number): Promise<MediaOutcome> {
     runningLoad = new AbortController();
     const { signal } = runningLoad;
     progressStore.setState({ positionSec, durationSec: track.durationSec ?? 0, loadingPercent: 0 });

@@ -1,7 +1,7 @@
 import type { PlaybackProgressStore } from '@/stores/playbackProgressStore';
 import { getTimerMin, type PlaybackStore } from '@/stores/playbackStore';
 import type { PlatformServices } from '@/types/platform';
-import type { LockScreenMetadata } from '@/types/platform/audio';
+import type { AudioSource, LockScreenMetadata } from '@/types/platform/audio';
 import type { TimerSetting } from '@/types/playback';
 
 import { createChannel, type Channel, type ChannelOptions } from './channel';
@@ -23,6 +23,7 @@ export interface TransportDependencies extends Pick<
 export interface Transport {
   /** Replaces a channel with the same id. A channel that does not loop becomes the leader. */
   addChannel(options: ChannelOptions): void;
+  replaceSource(id: string, source: AudioSource): void;
   removeChannel(id: string): void;
   hasChannel(id: string): boolean;
   seekChannel(id: string, positionSec: number): void;
@@ -81,6 +82,11 @@ export function createTransport(
     for (const channel of previousChannels) if (!channels.includes(channel)) channel.release();
   }
 
+  function startChannel(channel: Channel): void {
+    channel.applyGain(fadeTimer.getGain());
+    if (isPlaying()) channel.setPlaying(true);
+  }
+
   function addChannel(options: ChannelOptions): void {
     const channel: Channel = createChannel(dependencies, options, {
       onPlayingChange(hasStarted) {
@@ -95,13 +101,18 @@ export function createTransport(
     });
     const others = channels.filter(({ id }) => id !== options.id);
     setChannels(options.isLooping ? [...others, channel] : [channel, ...others]);
-    channel.applyGain(fadeTimer.getGain());
-    if (isPlaying()) channel.setPlaying(true);
+    startChannel(channel);
   }
 
   return {
     addChannel,
     applyGains,
+    replaceSource(id, source) {
+      const channel = findChannel(id);
+      if (!channel) return;
+      channel.replaceSource(source);
+      startChannel(channel);
+    },
     removeChannel: (id) => setChannels(channels.filter((channel) => channel.id !== id)),
     hasChannel: (id) => findChannel(id) !== undefined,
     seekChannel: (id, positionSec) => void findChannel(id)?.seekTo(positionSec),

@@ -4,7 +4,10 @@ import type { Unsubscribe } from './system';
 export type AudioSource = { assetId: number } | { uri: string; headers?: Record<string, string> };
 
 export interface PlayerStatus {
-  /** `paused` also follows a call, disconnected headphones or the lock screen's pause button. */
+  /**
+   * `paused` also follows a call, disconnected headphones or the lock screen's pause button.
+   * `finished` can be reported more than once.
+   */
   state: 'loading' | 'playing' | 'paused' | 'finished' | 'failed';
   positionSec: number;
   durationSec: number;
@@ -21,6 +24,8 @@ export interface AudioPlayer {
   pause(): void;
   /** Call only after the player has reported a state other than `loading`. */
   seekTo(positionSec: number): Promise<void>;
+  /** Loads another source and keeps the lock-screen controls. Call `play` afterward. */
+  replaceSource(source: AudioSource): void;
   /** `gain` is linear, from 0 to 1. */
   setGain(gain: number): void;
   /** Only one player has the lock-screen controls at a time. A loop's controls cannot seek. */
