@@ -6,7 +6,9 @@ import {
   signIn,
   stubApiError,
 } from './support/account';
+import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
+import { PREMIUM_STORY, waitUntilPlaying } from './support/library';
 
 async function openPaywall(phone) {
   await phone.pressButton('Settings');
@@ -15,6 +17,16 @@ async function openPaywall(phone) {
 
 function signOut(page) {
   return page.evaluate(() => devControls.getServices().account.signOut());
+}
+
+async function getPremiumFileStatus(page) {
+  const headers = await page.evaluate(() =>
+    devControls.getServices().account.getAuthorizationHeaders(),
+  );
+  const response = await page.request.get(`${API_URL}/tracks/${PREMIUM_STORY.id}/file`, {
+    headers,
+  });
+  return response.status();
 }
 
 test.beforeEach(({ phone }) => phone.launchOnboarded());
@@ -180,7 +192,7 @@ test.describe('while signed in', () => {
   });
 });
 
-test('acceptance 10: trial expiry hides older history, and a purchase restores it', async ({
+test('acceptance 10: trial expiry locks premium tracks and older history until a purchase', async ({
   page,
   phone,
 }) => {
@@ -190,19 +202,26 @@ test('acceptance 10: trial expiry hides older history, and a purchase restores i
       .getServices()
       .history.listSessions({ firstDate: '2037-12-01', lastDate: '2037-12-25' }),
   );
-  const score = page.getByText('Efficiency').first();
+  const efficiencyScore = page.getByText('Efficiency').first();
   await phone.launch(`/session/${oldSession.id}`);
   await phone.pressButton('See Premium');
   await phone.pressButton('Start free trial');
   await completeSignIn(page);
-  await expect(score).toBeVisible();
+  await expect(efficiencyScore).toBeVisible();
+  expect(await getPremiumFileStatus(page)).toBe(200);
 
   await expirePremium(page);
   await expect(page.getByText('This night is in your full history')).toBeVisible();
-  await expect(score).toHaveCount(0);
+  await expect(efficiencyScore).toHaveCount(0);
+  expect(await getPremiumFileStatus(page)).toBe(403);
+  await phone.launch('/search');
+  await page.getByRole('searchbox').fill(PREMIUM_STORY.title);
+  await page.getByRole('button', { name: PREMIUM_STORY.title }).first().click();
+  await expect(page.getByText('Unlock the full library')).toBeVisible();
 
-  await phone.pressButton('See Premium');
   await expect(page.getByText('$39.99 today, then every year until you cancel.')).toBeVisible();
   await phone.pressButton('Subscribe');
-  await expect(score).toBeVisible();
+  await waitUntilPlaying(page);
+  await phone.launch(`/session/${oldSession.id}`);
+  await expect(efficiencyScore).toBeVisible();
 });
