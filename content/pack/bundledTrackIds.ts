@@ -6,4 +6,7 @@ export const BUNDLED_TRACK_IDS = [
   'fire-campfire',
   'nature-crickets',
   'sci-fi-soft-drone',
+  'en-the-keepers-log',
+  'en-fern-finds-her-den',
+  'en-seven-nights-1-arriving',
 ];
