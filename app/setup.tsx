@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AlarmToneRow } from '@/components/alarm/AlarmToneRow';
 import { AlarmSettings } from '@/components/setup/AlarmSettings';
+import { SessionSoundRow } from '@/components/setup/SessionSoundRow';
 import { SetupWarnings } from '@/components/setup/SetupWarnings';
 import { SnoreRecordingRow } from '@/components/setup/SnoreRecordingRow';
 import { Button } from '@/components/ui/Button';
@@ -29,6 +30,8 @@ export default function SessionSetupScreen(): ReactNode {
       <AlarmSettings />
       <Card>
         <SnoreRecordingRow />
+        <Divider />
+        <SessionSoundRow />
         <Divider />
         <AlarmToneRow />
       </Card>

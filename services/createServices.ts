@@ -16,9 +16,7 @@ export type Services = CoreServices &
   InsightServices &
   SharingServices;
 
-/** Waits only for local storage, never for the network. */
-export async function createServices(platform: PlatformServices): Promise<Services> {
-  const core = await createCoreServices(platform);
+async function createSubjectServices(core: CoreServices): Promise<Services> {
   const base = {
     ...core,
     ...(await createSleepServices(core)),
@@ -32,4 +30,15 @@ export async function createServices(platform: PlatformServices): Promise<Servic
     ...(await createInsightServices(base)),
     ...(await createSharingServices(base)),
   };
+}
+
+/** Waits only for local storage, never for the network. */
+export async function createServices(platform: PlatformServices): Promise<Services> {
+  const core = await createCoreServices(platform);
+  try {
+    return await createSubjectServices(core);
+  } catch (error) {
+    await core.dispose();
+    throw error;
+  }
 }

@@ -21,3 +21,8 @@ export interface Mix {
   layers: MixLayer[];
   createdAt: Timestamp;
 }
+
+export type MixSettings = Pick<Mix, 'layers' | 'masterVolume' | 'timerMin' | 'isDriftOn'>;
+
+/** A saved mix or a starter mix. */
+export type PlayableMix = MixSettings & Pick<Mix, 'id' | 'name'>;

@@ -19,10 +19,10 @@ const PUSHED_ROUTES = [
   'collection',
   'downloads',
   'export',
-  'legal/[page]',
   'mixes',
   'reader/[id]',
   'search',
+  'session-sound',
   'settings',
   '+not-found',
 ];
@@ -52,6 +52,10 @@ export function RootNavigator(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={mode === 'ringing'}>
           <Stack.Screen name="alarm" options={FULL_SCREEN_OPTIONS} />
+        </Stack.Protected>
+        {/* Health Connect links to the privacy page, also before Onboarding. */}
+        <Stack.Protected guard={mode === 'browsing' || mode === 'onboarding'}>
+          <Stack.Screen name="legal/[page]" />
         </Stack.Protected>
       </Stack>
     </ThemeProvider>

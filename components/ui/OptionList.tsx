@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from './Icon';
-import { ListRow } from './ListRow';
+import { RadioRow } from './RadioRow';
 import { Column } from './Stack';
-import { Touchable } from './Touchable';
 
 /** One choice among `options`. */
 export interface ChoiceProps<Value> {
@@ -21,25 +19,15 @@ export function OptionList<Value>({
 }: ChoiceProps<Value>): ReactNode {
   return (
     <Column role="radiogroup" aria-label={label} gap="xs">
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const mark = isSelected ? (
-          <Icon name="checkmark-circle" size={24} color="primaryText" />
-        ) : (
-          <Icon name="ellipse-outline" size={24} color="borderStrong" />
-        );
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            hasHaptics
-            onPress={() => onChange(option.value)}
-          >
-            <ListRow title={option.label} subtitle={option.description} trailing={mark} />
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <RadioRow
+          key={String(option.value)}
+          title={option.label}
+          subtitle={option.description}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </Column>
   );
 }

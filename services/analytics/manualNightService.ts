@@ -45,7 +45,9 @@ export function createManualNightService(dependencies: Dependencies): ManualNigh
       firstDate: addDays(input.wakeDate, -OVERLAP_SEARCH_DAY_COUNT),
       lastDate: addDays(input.wakeDate, OVERLAP_SEARCH_DAY_COUNT),
     });
-    const error = validateManualSession(session, storedSessions, now);
+    // The user's own night replaces an imported one.
+    const ownSessions = storedSessions.filter(({ source }) => source !== 'healthStore');
+    const error = validateManualSession(session, ownSessions, now);
     if (error) return { isOk: false, error };
     await history.addSession(session, []);
     return { isOk: true, sessionId: session.id };

@@ -1,0 +1,21 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSessionSound } from '@/hooks/useSessionSound';
+
+import { ListRow } from '../ui/ListRow';
+
+export function SessionSoundRow(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { sound, description } = useSessionSound();
+  return (
+    <ListRow
+      icon={sound?.type === 'track' ? 'book-outline' : 'musical-notes-outline'}
+      title={sound?.title ?? t('mixer.session.title')}
+      subtitle={description}
+      onPress={() => router.navigate('/session-sound')}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { chunk } from 'simple-statistics';
+
+import { getCategoryArt } from '@/data/soundCategories';
+import { colors, layout, radii, spacing } from '@/theme';
+
+import type { ChoiceProps } from '../ui/OptionList';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const ROW_COUNT = 2;
+/** The part of a column at the edge shows that the grid scrolls. */
+const VISIBLE_COLUMN_COUNT = 3.3;
+const OUTLINE_WIDTH = 2;
+
+export function CategoryGrid({ label, options, value, onChange }: ChoiceProps<string>): ReactNode {
+  const tileSize = Math.round(
+    (useSafeAreaFrame().width - layout.screenMargin) / VISIBLE_COLUMN_COUNT,
+  );
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      style={styles.grid}
+      contentContainerStyle={styles.content}
+    >
+      {chunk([...options], ROW_COUNT).map((column) => (
+        <View key={column[0].value}>
+          {column.map((option) => (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={option.value === value}
+              hasHaptics
+              style={[
+                styles.tile,
+                { width: tileSize, height: tileSize },
+                option.value === value && styles.selectedTile,
+              ]}
+              onPress={() => onChange(option.value)}
+            >
+              <View style={styles.artwork}>
+                <Image
+                  aria-hidden
+                  source={getCategoryArt(option.value)}
+                  style={StyleSheet.absoluteFill}
+                />
+                <LinearGradient
+                  colors={[colors.backgroundClear, colors.scrim]}
+                  style={styles.caption}
+                >
+                  <Text variant="captionStrong" numberOfLines={2} adjustsFontSizeToFit>
+                    {option.label}
+                  </Text>
+                </LinearGradient>
+              </View>
+            </Touchable>
+          ))}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: -layout.screenMargin },
+  content: { paddingHorizontal: layout.screenMargin - 2 * OUTLINE_WIDTH },
+  tile: {
+    padding: OUTLINE_WIDTH,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: radii.medium + 2 * OUTLINE_WIDTH,
+    borderColor: colors.transparent,
+  },
+  selectedTile: { borderColor: colors.primaryText },
+  artwork: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', borderRadius: radii.medium },
+  caption: { padding: spacing.sm, paddingTop: spacing.lg },
+});
