@@ -49,6 +49,14 @@ test('browses to a story, plays it and pauses it from the mini player', async ({
   expect(await page.evaluate(() => devControls.fakes.audioOutput.isAnyPlayerPlaying())).toBe(false);
 });
 
+test('a relaunch revalidates the catalog without fetching it again', async ({ page, phone }) => {
+  const response = page.waitForResponse('**/tracks');
+
+  await phone.launch('/library');
+
+  expect((await response).status()).toBe(304);
+});
+
 test('seeks and skips', async ({ page, phone }) => {
   await openTitle(page, STORY.title);
   await waitUntilPlaying(page);

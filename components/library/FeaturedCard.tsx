@@ -31,7 +31,7 @@ export function FeaturedCard({
       <TrackArtwork track={track} badgeInset={spacing.md} style={StyleSheet.absoluteFill} />
       <LinearGradient
         colors={[colors.backgroundClear, colors.scrim, colors.scrim]}
-        locations={[0.42, 0.75, 1]}
+        locations={[0.38, 0.68, 1]}
         style={StyleSheet.absoluteFill}
       />
       <Row gap="md">

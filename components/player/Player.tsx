@@ -20,7 +20,7 @@ import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** The cover also lies behind the header and, faded out, behind the title. */
-const COVER_OVERLAP = 124;
+const COVER_OVERLAP = 100;
 
 export function Player({ track }: { track: LibraryTrack }): ReactNode {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { Text } from '../ui/Text';
 
 const SENTENCE_STYLE = { fontSize: 16, lineHeight: 24 };
 const RESERVED_LINE_COUNT = 4;
-/** What fits in the reserved lines of a small phone. A longer sentence takes more lines. */
+/** The Latin text that fits the reserved lines of a small phone. A longer sentence takes more. */
 const RESERVED_CHARACTER_COUNT = 130;
 
 function CurrentSentence({
@@ -30,7 +30,8 @@ function CurrentSentence({
     findSentenceIndex(transcript, positionSec),
   );
   const text = transcript.sentences[index]?.text ?? '';
-  const hasRoom = text.length <= RESERVED_CHARACTER_COUNT;
+  const characterWidth = (language.startsWith('ja') ? 2 : 1) * PixelRatio.getFontScale();
+  const hasRoom = text.length * characterWidth <= RESERVED_CHARACTER_COUNT;
   return (
     <Text
       accessibilityLanguage={language}

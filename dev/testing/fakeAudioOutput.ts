@@ -12,7 +12,7 @@ import { createListeners } from '../fakes/listeners';
 const DEFAULT_DURATION_SEC = 1200;
 
 /** Plays in the fake clock's time. */
-export interface FakePlayer extends AudioPlayer {
+interface FakePlayer extends AudioPlayer {
   source: AudioSource;
   status: PlayerStatus;
   gain: number;

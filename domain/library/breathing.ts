@@ -1,4 +1,4 @@
-export interface BreathingStep {
+interface BreathingStep {
   action: 'inhale' | 'holdFull' | 'exhale' | 'holdEmpty';
   durationSec: number;
 }

@@ -4,8 +4,8 @@ import type { FileDirectory, FileLocation, FileStore } from '@/types/platform/st
 
 import type { TransferFile } from './fileTransfer';
 
-export const TRACK_FILE_TYPES = ['transcript', 'cover', 'audio'] as const;
-export type TrackFileType = (typeof TRACK_FILE_TYPES)[number];
+const TRACK_FILE_TYPES = ['transcript', 'cover', 'audio'] as const;
+type TrackFileType = (typeof TRACK_FILE_TYPES)[number];
 export type TrackFiles = Record<TrackFileType, FileLocation>;
 
 export function locateTrackFiles(
