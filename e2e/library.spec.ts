@@ -117,6 +117,17 @@ test('offline, a download plays and a streamed story does not', async ({ page, p
   await expect(page.getByTestId('current-sentence')).not.toBeEmpty();
 });
 
+test('offline, a built-in story plays and seeks', async ({ page, phone }) => {
+  await phone.setConditions({ isOnline: false });
+  await openTitle(page, 'The Keeper’s Log');
+  await waitUntilPlaying(page);
+
+  await page.getByRole('slider', { name: 'Position' }).click();
+  await waitUntilPlaying(page);
+
+  expect(await getPositionSec(page)).toBeGreaterThan(300);
+});
+
 test('an interrupted download never appears as complete', async ({ page, phone }) => {
   await page.route(`**/tracks/${STORY.id}/file*`, () => {});
   await searchFor(page, STORY.title);

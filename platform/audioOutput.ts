@@ -2,15 +2,21 @@ import {
   createAudioPlayer,
   setAudioModeAsync,
   type AudioPlayer as NativePlayer,
+  type AudioSource as NativeSource,
   type AudioStatus,
 } from 'expo-audio';
 
-import type { AudioOutput, AudioPlayer, PlayerStatus } from '@/types/platform/audio';
+import type { AudioOutput, AudioPlayer, AudioSource, PlayerStatus } from '@/types/platform/audio';
 import type { Logger } from '@/types/platform/system';
 
 // Without keepAudioSessionActive, pausing the last player on iOS would also end microphone capture.
 const PLAYER_OPTIONS = { updateInterval: 500, keepAudioSessionActive: true };
 const END_TOLERANCE_SEC = 0.1;
+
+/** expo-audio resolves an imported asset on every platform only when it is passed as it is. */
+function toNativeSource(source: AudioSource): NativeSource {
+  return 'assetId' in source ? source.assetId : source;
+}
 
 function getPlayerState(status: AudioStatus, player: NativePlayer): PlayerStatus['state'] {
   if (status.error) return 'failed';
@@ -31,7 +37,7 @@ function adaptPlayer(player: NativePlayer, onRelease: () => void): AudioPlayer {
     pause: () => player.pause(),
     // The default tolerance on iOS is infinite, which could miss the start of a sentence.
     seekTo: (positionSec) => player.seekTo(positionSec, 0, 0),
-    replaceSource: (source) => player.replace(source),
+    replaceSource: (source) => player.replace(toNativeSource(source)),
     setGain(gain) {
       player.volume = gain;
     },
@@ -75,7 +81,7 @@ export function createAudioOutput(logger: Logger): AudioOutput {
 
   return {
     createPlayer(source, { isLooping }) {
-      const player = createAudioPlayer(source, PLAYER_OPTIONS);
+      const player = createAudioPlayer(toNativeSource(source), PLAYER_OPTIONS);
       player.loop = isLooping;
       players.add(player);
       return adaptPlayer(player, () => players.delete(player));
