@@ -10,13 +10,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
-import { joinDetails, useTrackText } from '@/hooks/useTrackText';
+import { joinDetails } from '@/hooks/useTrackText';
 
 export default function DownloadsScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatSize } = useTrackText();
+  const { formatFileSize } = useFormatter();
   const tracksById = useCatalog((state) => state.tracksById);
   const trackIds = useStore(
     useServices().downloads.store,
@@ -30,7 +31,7 @@ export default function DownloadsScreen(): ReactNode {
         tracks={trackIds.flatMap((id) => tracksById.get(id) ?? [])}
         header={<DownloadsSummary />}
         getCaption={({ kind, fileSizeBytes }) =>
-          joinDetails([t(`player.kinds.${kind}`), formatSize(fileSizeBytes)])
+          joinDetails([t(`player.kinds.${kind}`), formatFileSize(fileSizeBytes)])
         }
         emptyState={
           <EmptyState

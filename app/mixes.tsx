@@ -16,7 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useServices } from '@/hooks/useServices';
-import { listStarterMixes } from '@/services/mixes/starterMixes';
+import { useStarterMixes } from '@/hooks/useStarterMixes';
 import { layout } from '@/theme';
 import { clamp } from '@/utils/clamp';
 
@@ -27,6 +27,7 @@ export default function MyMixesScreen(): ReactNode {
   const openPaywall = useOpenPaywall();
   const { store, moveMix } = useServices().mixes;
   const mixes = useStore(store, (state) => state.mixes);
+  const starterMixes = useStarterMixes();
   const reordering = useMutation({
     async mutationFn({ from, to }: ReorderableListReorderEvent) {
       const movedMix = await moveMix(from, clamp(to, 0, mixes.length - 1));
@@ -44,10 +45,10 @@ export default function MyMixesScreen(): ReactNode {
       />
     </Card>
   );
-  const starterMixes = (
+  const starterSection = (
     <>
       <SectionTitle title={t('mixer.list.starters')} />
-      {listStarterMixes().map((mix) => (
+      {starterMixes.map((mix) => (
         <MixCard key={mix.id} mix={mix} />
       ))}
     </>
@@ -65,7 +66,7 @@ export default function MyMixesScreen(): ReactNode {
           />
         )}
         ListEmptyComponent={emptyCard}
-        ListFooterComponent={starterMixes}
+        ListFooterComponent={starterSection}
         contentContainerStyle={{
           paddingHorizontal: layout.screenMargin,
           paddingBottom: insets.bottom + layout.miniPlayerClearance,

@@ -21,7 +21,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useLanguageFilter } from '@/hooks/useLibrary';
 import { useServices } from '@/hooks/useServices';
 import { useSessionSound } from '@/hooks/useSessionSound';
-import { listStarterMixes } from '@/services/mixes/starterMixes';
+import { useStarterMixes } from '@/hooks/useStarterMixes';
 import type { CatalogTrack } from '@/types/media';
 import type { PlayableMix } from '@/types/mix';
 
@@ -32,6 +32,7 @@ export default function SessionSoundScreen(): ReactNode {
   const goBack = useGoBack();
   const { mixes, sessionSetupStore } = useServices();
   const savedMixes = useStore(mixes.store, (state) => state.mixes);
+  const starterMixes = useStarterMixes();
   const tracks = useCatalog((state) => state.tracks);
   const language = useLanguageFilter();
   const contentPadding = useContentPadding();
@@ -84,7 +85,7 @@ export default function SessionSoundScreen(): ReactNode {
         key={kind}
         data={
           kind === 'mix'
-            ? [...savedMixes, ...listStarterMixes()]
+            ? [...savedMixes, ...starterMixes]
             : selectTracks(tracks, { kind }, language)
         }
         keyExtractor={({ id }) => id}

@@ -10,13 +10,10 @@ import { LANGUAGES } from '@/types/profile';
 import { useFormatter } from './useFormatter';
 import { useLanguageFilter } from './useLibrary';
 
-const BYTES_PER_MEGABYTE = 1_000_000;
-
 interface TrackText {
   formatCategory(category: string): string;
   formatAgeRange(ageRange: AgeRange): string;
   formatLength(durationSec: number): string;
-  formatSize(sizeBytes: number): string;
   /** Length, part or theme, and the language where it differs from the Library's. */
   describeTrack(track: CatalogTrack): string;
 }
@@ -68,11 +65,6 @@ export function useTrackText(): TrackText {
       ]);
     }
 
-    function formatSize(sizeBytes: number): string {
-      const size = formatter.formatNumber(sizeBytes / BYTES_PER_MEGABYTE, 1);
-      return t('library.downloads.megabytes', { size });
-    }
-
-    return { formatCategory, formatAgeRange, formatLength, formatSize, describeTrack };
+    return { formatCategory, formatAgeRange, formatLength, describeTrack };
   }, [formatter, languageFilter, t]);
 }

@@ -7,6 +7,8 @@ import type { DateRange, LocalDate, TimeInterval, Timestamp } from '@/types/time
 import { i18n } from '.';
 import { chooseLocale } from './languages';
 
+const MEGABYTE_BYTES = 1_000_000;
+
 const DATE_STYLES = {
   weekday: { weekday: 'short' },
   dayMonth: { day: 'numeric', month: 'short' },
@@ -31,6 +33,7 @@ export interface Formatter {
   formatDate(date: LocalDate, style: DateStyle): string;
   formatDateRange(range: DateRange, style: DateStyle): string;
   formatDuration(minutes: number): string;
+  formatFileSize(sizeBytes: number): string;
   formatNumber(value: number, maximumFractionDigits?: number): string;
   /** `percent` is from 0 to 100. */
   formatPercent(percent: number): string;
@@ -73,6 +76,13 @@ export function createFormatter(
     return format.format(Date.parse(date));
   }
 
+  function formatNumber(value: number, maximumFractionDigits = 0): string {
+    numberFormats[maximumFractionDigits] ??= new Intl.NumberFormat(locale, {
+      maximumFractionDigits,
+    });
+    return numberFormats[maximumFractionDigits].format(value);
+  }
+
   return {
     locale,
     uses24HourClock,
@@ -97,12 +107,12 @@ export function createFormatter(
       if (minutes === 0) return t('common.hours', { hours });
       return t('common.hoursMinutes', { hours, minutes });
     },
-    formatNumber(value, maximumFractionDigits = 0) {
-      numberFormats[maximumFractionDigits] ??= new Intl.NumberFormat(locale, {
-        maximumFractionDigits,
-      });
-      return numberFormats[maximumFractionDigits].format(value);
+    formatFileSize(sizeBytes) {
+      // Rounded up, so that a small file never reads as 0 MB.
+      const megabytes = Math.ceil((10 * sizeBytes) / MEGABYTE_BYTES) / 10;
+      return t('settings.data.megabytes', { size: formatNumber(megabytes, 1) });
     },
+    formatNumber,
     formatPercent: (percent) => percentFormat.format(percent / 100),
   };
 }

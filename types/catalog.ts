@@ -1,7 +1,6 @@
 import type { components } from './api.generated';
 
 export type Track = components['schemas']['Track'];
-export type TrackKind = Track['kind'];
 export type Transcript = components['schemas']['Transcript'];
 
 /** The language of sounds and music, which pass every language filter. */

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
-import { useTrackText } from '@/hooks/useTrackText';
 
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Row } from '../ui/Stack';
@@ -13,7 +13,7 @@ import { TextButton } from '../ui/TextButton';
 export function DownloadsSummary(): ReactNode {
   const { t } = useTranslation();
   const { downloads } = useServices();
-  const { formatSize } = useTrackText();
+  const { formatFileSize } = useFormatter();
   const completed = useStore(downloads.store, (state) => state.completed);
   const [isConfirming, setIsConfirming] = useState(false);
   const sizeBytes = [...completed.values()].reduce(
@@ -28,7 +28,7 @@ export function DownloadsSummary(): ReactNode {
   return (
     <Row justify="space-between" gap="md">
       <Text color="textSecondary">
-        {t('library.downloads.usage', { size: formatSize(sizeBytes) })}
+        {t('library.downloads.usage', { size: formatFileSize(sizeBytes) })}
       </Text>
       {completed.size > 0 && (
         <TextButton

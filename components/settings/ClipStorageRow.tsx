@@ -7,7 +7,6 @@ import { DAY_MS } from '@/domain/time/units';
 import { useDirectorySize } from '@/hooks/useDirectorySize';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
-import { formatFileSize } from '@/i18n/formatFileSize';
 
 import { StorageRow } from './StorageRow';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -21,7 +20,7 @@ type DeletionScope = 'old' | 'all';
 
 export function ClipStorageRow(): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { formatFileSize } = useFormatter();
   const { history, platform } = useServices();
   const size = useDirectorySize('clips');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -38,8 +37,7 @@ export function ClipStorageRow(): ReactNode {
     onSuccess(freedBytes) {
       closeSheet();
       if (freedBytes === 0) toast.info(t('settings.clips.nothingDeleted'));
-      else
-        toast.success(t('settings.clips.freed', { size: formatFileSize(freedBytes, formatter) }));
+      else toast.success(t('settings.clips.freed', { size: formatFileSize(freedBytes) }));
     },
   });
 

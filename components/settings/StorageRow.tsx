@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { formatFileSize } from '@/i18n/formatFileSize';
 
 import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -17,11 +16,11 @@ interface StorageRowProps {
 
 export function StorageRow({ sizeBytes, ...rowProps }: StorageRowProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { formatFileSize } = useFormatter();
 
   function describeSize(): string {
     if (sizeBytes === undefined) return t('common.noValue');
-    return sizeBytes === 0 ? t('settings.data.empty') : formatFileSize(sizeBytes, formatter);
+    return sizeBytes === 0 ? t('settings.data.empty') : formatFileSize(sizeBytes);
   }
 
   return <ListRow {...rowProps} subtitle={describeSize()} />;

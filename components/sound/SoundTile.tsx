@@ -69,7 +69,7 @@ export function SoundTile({ track, onPress }: SoundTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', paddingBottom: spacing.lg },
+  tile: { alignItems: 'center', paddingHorizontal: 2, paddingBottom: spacing.lg },
   padArea: { marginBottom: spacing.sm },
   pad: {
     width: PAD_SIZE,

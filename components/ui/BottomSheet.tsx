@@ -61,7 +61,7 @@ export function BottomSheet({ title, children, onClose }: BottomSheetProps): Rea
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  backdrop: { flex: 1 },
+  backdrop: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,

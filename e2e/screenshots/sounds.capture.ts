@@ -31,9 +31,11 @@ test('sounds and mixer', async ({ page, phone, t, capture }) => {
   await page.getByRole('textbox').press('Enter');
   await page.getByText(t('mixer.saved')).waitFor();
   await phone.launch('/mixes');
-  await page.getByText(t('mixer.starters.sleeperTrain')).click();
+  await page.getByText(t('mixer.starters.beachAtNight')).click();
   await capture('mixes');
-  await page.getByRole('region').getByText(t('mixer.starters.sleeperTrain')).click();
+  await page.route('**/tracks/wind-pines/file*', (route) => route.fulfill({ status: 500 }));
+  await page.evaluate(() => devControls.getServices().playback.addLayer('wind-pines'));
+  await page.getByRole('region').getByText(t('mixer.starters.beachAtNight')).click();
   await capture('mixer-failed-layer');
 });
 
