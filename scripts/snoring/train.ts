@@ -3,11 +3,15 @@ import path from 'node:path';
 
 import Papa from 'papaparse';
 
-import { createSnoreClassifier, type SnoreModel } from '@/domain/snoring/detector/snoreClassifier';
+import {
+  createSnoreClassifier,
+  type SnoreClassifier,
+  type SnoreModel,
+} from '@/domain/snoring/detector/snoreClassifier';
 
 import { resolveArgumentPath, runCommand } from '../runCommand';
 import { loadRecordings, type Recording } from './dataset';
-import { printSceneMetrics } from './evaluation/conditions';
+import { printPerturbedMetrics, printSceneMetrics } from './evaluation/conditions';
 import { buildExamples, type Example } from './training/examples';
 import { assignFolds } from './training/folds';
 import { trainModel } from './training/trainModel';
@@ -44,7 +48,10 @@ function printCrossValidation(recordings: Recording[], examples: Example[]): voi
       trainModel(examples.filter(({ sourceGroup }) => foldByGroup[sourceGroup] !== fold)),
     ),
   );
-  printSceneMetrics(recordings, (recording) => classifiers[foldByGroup[recording.source_group]]);
+  const getClassifier = (recording: Recording): SnoreClassifier =>
+    classifiers[foldByGroup[recording.source_group]];
+  printSceneMetrics(recordings, getClassifier);
+  printPerturbedMetrics(recordings, getClassifier);
 }
 
 void runCommand('npm run train:snoring -- <dataset directory>', ([directory]) => {

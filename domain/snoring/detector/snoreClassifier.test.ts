@@ -1,18 +1,15 @@
 import { predictProbability } from './snoreClassifier';
 
-const network = {
-  hiddenWeights: [[1], [-1]],
-  hiddenBiases: [0, 0],
-  outputWeights: [1, 5],
-  outputBias: 0,
-};
 const model = {
   featureMeans: [10],
   featureDeviations: [2],
-  networks: [network, { ...network, outputBias: -2 }],
+  hiddenWeights: [[1], [-1]],
+  hiddenBiases: [0, 0],
+  outputWeights: [1, 5],
+  outputBias: -1,
 };
 
-it('averages the logits of the networks', () => {
+it('ignores hidden units with a negative input', () => {
   expect(predictProbability(model, [12])).toBe(0.5);
 });
 

@@ -1,5 +1,3 @@
-import { mean } from 'simple-statistics';
-
 import { type Candidate, createFeatureExtractor } from './features/candidateFeatures';
 
 /** A perceptron with one hidden layer of rectified linear units. */
@@ -15,10 +13,7 @@ export interface FeatureScaling {
   featureDeviations: number[];
 }
 
-/** An ensemble whose logits are averaged. */
-export interface SnoreModel extends FeatureScaling {
-  networks: Network[];
-}
+export type SnoreModel = FeatureScaling & Network;
 
 /** Returns the probability that a candidate is a snore. */
 export type SnoreClassifier = (candidate: Candidate) => number;
@@ -55,10 +50,7 @@ export function computeSigmoid(logit: number): number {
 
 export function predictProbability(model: SnoreModel, features: number[]): number {
   const inputs = standardizeFeatures(features, model);
-  const logits = model.networks.map((network) =>
-    computeLogit(network, computeActivations(network, inputs)),
-  );
-  return computeSigmoid(mean(logits));
+  return computeSigmoid(computeLogit(model, computeActivations(model, inputs)));
 }
 
 export function createSnoreClassifier(model: SnoreModel): SnoreClassifier {

@@ -24,13 +24,14 @@ import {
   varyFrequencyResponse,
   varySpeed,
 } from './augmentation';
-import { synthesizeNonSnore, synthesizeRandomSnore } from './syntheticSounds';
+import { synthesizeRandomSnore } from './syntheticSnores';
+import { synthesizeNonSnore } from './syntheticSounds';
 
 const SEED = 1;
-const VARIANTS_PER_SNORE_GROUP = 400;
-const VARIANTS_PER_NON_SNORE = 60;
+const VARIANTS_PER_SNORE_GROUP = 250;
+const VARIANTS_PER_NON_SNORE = 40;
 const SYNTHETIC_SNORE_COUNT = 800;
-const SYNTHETIC_NON_SNORE_COUNT = 3200;
+const SYNTHETIC_NON_SNORE_COUNT = 2000;
 const SYNTHETIC_GROUP = 'synthetic';
 /** Background before the sound, from which the detector takes its baseline. */
 const LEAD_IN_SAMPLE_COUNT = convertSecToSamples(2.5);

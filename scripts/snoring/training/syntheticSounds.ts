@@ -2,7 +2,6 @@ import { applyLowPass, applyResonances, type Resonance } from '@/dev/signals/aud
 import { synthesizePinkNoise, synthesizeWhiteNoise } from '@/dev/signals/audio/noise';
 import type { Random } from '@/dev/signals/audio/random';
 import { applyFades, mixSignal, type Signal } from '@/dev/signals/audio/signal';
-import { synthesizeSnore } from '@/dev/signals/audio/snore';
 import { convertSecToSamples } from '@/domain/snoring/detector/levels';
 import { AUDIO_SAMPLE_RATE_HZ } from '@/types/epoch';
 
@@ -16,7 +15,7 @@ const RESONANCE_RANGES_HZ = [
   [1700, 3800],
 ];
 
-function drawResonances(random: Random): Resonance[] {
+export function drawResonances(random: Random): Resonance[] {
   return RESONANCE_RANGES_HZ.map(([minHz, maxHz]) => {
     const frequencyHz = random.drawLogUniform(minHz, maxHz);
     const bandwidthHz = 50 + frequencyHz * random.drawUniform(0.05, 0.3);
@@ -106,14 +105,4 @@ export function synthesizeNonSnore(random: Random): Signal {
     synthesizeNoiseSwell,
     synthesizeImpacts,
   ])(random);
-}
-
-export function synthesizeRandomSnore(random: Random): Signal {
-  const timbre = {
-    flutterHz: random.drawLogUniform(22, 120),
-    jitter: random.drawLogUniform(0.03, 0.3),
-    turbulence: random.drawLogUniform(0.3, 4),
-    formants: drawResonances(random),
-  };
-  return synthesizeSnore(timbre, random.drawUniform(0.8, 2.2), random);
 }

@@ -13,13 +13,11 @@ import {
 
 import type { Example } from './examples';
 
-const NETWORK_COUNT = 3;
-const HIDDEN_UNIT_COUNT = 24;
-const STEP_COUNT = 200_000;
+const SEED = 0;
+const HIDDEN_UNIT_COUNT = 16;
+const STEP_COUNT = 400_000;
 const INITIAL_LEARNING_RATE = 0.005;
-/** Regularization is strong because the dataset has few snorers. */
-const WEIGHT_DECAY = 0.01;
-const INPUT_DROPOUT = 0.2;
+const WEIGHT_DECAY = 0.005;
 const INITIAL_WEIGHT_RANGE = 0.15;
 
 function computeScaling(examples: Example[]): FeatureScaling {
@@ -77,10 +75,7 @@ function trainNetwork(examples: Example[], random: Random): Network {
   const network = initializeNetwork(examples[0].features.length, random);
   for (let step = 0; step < STEP_COUNT; step++) {
     const { features, isSnore } = random.drawItem(examples);
-    const inputs = features.map((value) =>
-      random.drawBoolean(INPUT_DROPOUT) ? 0 : value / (1 - INPUT_DROPOUT),
-    );
-    updateNetwork(network, inputs, isSnore, INITIAL_LEARNING_RATE * (1 - step / STEP_COUNT));
+    updateNetwork(network, features, isSnore, INITIAL_LEARNING_RATE * (1 - step / STEP_COUNT));
   }
   return network;
 }
@@ -92,8 +87,5 @@ export function trainModel(examples: Example[]): SnoreModel {
     ...example,
     features: standardizeFeatures(example.features, scaling),
   }));
-  const networks = Array.from({ length: NETWORK_COUNT }, (_, seed) =>
-    trainNetwork(standardized, createRandom(seed)),
-  );
-  return { ...scaling, networks };
+  return { ...scaling, ...trainNetwork(standardized, createRandom(SEED)) };
 }

@@ -1,21 +1,23 @@
-import { AUDIO_SAMPLE_RATE_HZ } from '@/types/epoch';
-
 import { extractEnvelopeFeatures, MODULATION_FRAME_SIZE } from './envelopeFeatures';
-import { extractSpectralFeatures, SPECTRAL_FRAME_SIZE } from './spectralFeatures';
+import {
+  CEPSTRUM_FRAME_SIZE,
+  extractSpectralFeatures,
+  SPECTRAL_FRAME_SIZE,
+} from './spectralFeatures';
 import { createSpectrumAnalyzer, POWER_FLOOR, sumRange } from './spectrum';
 
 const DECIMATED_SAMPLES_PER_MS = 8;
 /** A one-pole high-pass filter at about 25 Hz removes DC offset and rumble. */
 const DC_SMOOTHING = 0.02;
 const DC_ESTIMATE_SAMPLE_COUNT = 400;
-/** Above this, the background no longer affects the other features. */
-const MAX_PROMINENCE_DB = 35;
+/** Sets the bandwidth of the high-band filter: two passes are 3 dB down at 1.7 and 2.3 kHz. */
+const HIGH_BAND_FEEDBACK = 0.42;
 
 /** A sound that passed the level and duration rule. */
 export interface Candidate {
   /** 0.5-3 s at 16 kHz. */
   samples: Int16Array;
-  /** Peak level above the baseline. */
+  /** Peak level above the baseline, by which training separates snores from exhalations. */
   prominenceDb: number;
 }
 
@@ -35,18 +37,34 @@ function decimateSamples(samples: Int16Array): Float32Array {
   return signal;
 }
 
-/** Returns the amplitude of each millisecond after a first-order pre-emphasis filter. */
-function computeEnvelope(signal: Float32Array, preEmphasis: number): Float32Array {
+/** Applies a band-pass filter centered on 2 kHz twice, in one loop for speed on Hermes. */
+function filterHighBand(signal: Float32Array): Float32Array {
+  const sampleCount = signal.length;
+  const output = new Float32Array(sampleCount);
+  // At a quarter of the sample rate, even and odd samples are filtered independently.
+  for (const startIndex of [0, 1]) {
+    let firstState = 0;
+    let secondState = 0;
+    for (let index = startIndex; index < sampleCount; index += 2) {
+      const first = signal[index] - HIGH_BAND_FEEDBACK * firstState;
+      const second = first - firstState - HIGH_BAND_FEEDBACK * secondState;
+      output[index] = second - secondState;
+      firstState = first;
+      secondState = second;
+    }
+  }
+  return output;
+}
+
+/** Returns the amplitude of each millisecond. */
+function computeEnvelope(signal: Float32Array): Float32Array {
   const envelope = new Float32Array(Math.floor(signal.length / DECIMATED_SAMPLES_PER_MS));
-  let previous = signal[0];
   let index = 0;
   for (let block = 0; block < envelope.length; block++) {
     let power = POWER_FLOOR;
     for (const endIndex = index + DECIMATED_SAMPLES_PER_MS; index < endIndex; index++) {
       const sample = signal[index];
-      const value = sample - preEmphasis * previous;
-      power += value * value;
-      previous = sample;
+      power += sample * sample;
     }
     envelope[block] = Math.sqrt(power);
   }
@@ -55,15 +73,14 @@ function computeEnvelope(signal: Float32Array, preEmphasis: number): Float32Arra
 
 export function createFeatureExtractor(): (candidate: Candidate) => number[] {
   const spectralAnalyzer = createSpectrumAnalyzer(SPECTRAL_FRAME_SIZE);
+  const cepstrumAnalyzer = createSpectrumAnalyzer(CEPSTRUM_FRAME_SIZE);
   const modulationAnalyzer = createSpectrumAnalyzer(MODULATION_FRAME_SIZE);
-  return ({ samples, prominenceDb }) => {
+  return ({ samples }) => {
     const signal = decimateSamples(samples);
+    const highBandEnvelope = computeEnvelope(filterHighBand(signal));
     return [
-      Math.log(samples.length / AUDIO_SAMPLE_RATE_HZ),
-      Math.min(prominenceDb, MAX_PROMINENCE_DB),
-      ...extractSpectralFeatures(signal, spectralAnalyzer),
-      ...extractEnvelopeFeatures(computeEnvelope(signal, 0), modulationAnalyzer),
-      ...extractEnvelopeFeatures(computeEnvelope(signal, 1), modulationAnalyzer),
+      ...extractSpectralFeatures(signal, spectralAnalyzer, cepstrumAnalyzer),
+      ...extractEnvelopeFeatures(computeEnvelope(signal), highBandEnvelope, modulationAnalyzer),
     ];
   };
 }

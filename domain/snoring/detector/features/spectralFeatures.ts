@@ -7,6 +7,7 @@ import {
   type SpectrumAnalyzer,
   spreadOffsets,
   sumRange,
+  sumSpectra,
 } from './spectrum';
 
 /** 64 ms at 8 kHz, so a bin is 15.6 Hz. */
@@ -14,7 +15,14 @@ export const SPECTRAL_FRAME_SIZE = 512;
 /** Fixed, so that a long candidate costs no more than a short one. */
 const FRAME_COUNT = 12;
 /** Approximately mel-spaced, from 47 Hz to 3.9 kHz. */
-const BAND_EDGE_BINS = [3, 7, 11, 16, 22, 29, 38, 48, 60, 74, 90, 108, 130, 154, 182, 214, 250];
+const BAND_EDGE_BINS = [3, 11, 22, 38, 60, 90, 130, 182, 250];
+/** The cepstrum covers the 128 bins from 62 Hz to 2.06 kHz. */
+export const CEPSTRUM_FRAME_SIZE = 128;
+const CEPSTRUM_START_BIN = 4;
+/** Spectral ripple with periods from 2 kHz down to 31 Hz. */
+const QUEFRENCY_EDGE_BINS = [1, 2, 4, 6, 10, 16, 28, 45, 64];
+/** Below the ripple of white noise; keeps a chance null from becoming an outlier. */
+const RIPPLE_POWER_FLOOR = 1;
 /** The ranges in which harmonic structure is measured: 62 Hz, 500 Hz, 1.25 kHz and 2.5 kHz. */
 const REGION_EDGE_BINS = [4, 32, 80, 160];
 const SMOOTHING_RADIUS_BINS = 4;
@@ -28,7 +36,6 @@ interface SpectralFrame {
   shape: number[];
   logCentroid: number;
   harmonicity: number;
-  logPitchLag: number;
   /** Each bin's relative deviation from its neighbors: harmonics without the spectral envelope. */
   fineStructure: number[];
 }
@@ -50,9 +57,10 @@ function analyzeFrame(spectrum: number[], analyzer: SpectrumAnalyzer): SpectralF
   let power = 0;
   let weightedPower = 0;
   for (let bin = 0; bin < spectrum.length; bin++) {
-    magnitudes[bin] = Math.sqrt(spectrum[bin]);
-    power += spectrum[bin];
-    weightedPower += spectrum[bin] * bin;
+    const binPower = spectrum[bin];
+    magnitudes[bin] = Math.sqrt(binPower);
+    power += binPower;
+    weightedPower += binPower * bin;
   }
   const logBands = averageBands(spectrum, BAND_EDGE_BINS).map(Math.log);
   const meanLogBand = mean(logBands);
@@ -63,7 +71,6 @@ function analyzeFrame(spectrum: number[], analyzer: SpectrumAnalyzer): SpectralF
     shape: logBands.map((value) => value - meanLogBand),
     logCentroid: Math.log(weightedPower / power),
     harmonicity: periodicity.strength,
-    logPitchLag: periodicity.logLag,
     fineStructure: computeFineStructure(magnitudes),
   };
 }
@@ -84,14 +91,23 @@ function computeTrend(values: number[]): number {
   return mean(values.slice(values.length / 2)) - mean(values.slice(0, values.length / 2));
 }
 
-function describeShape(frames: SpectralFrame[]): number[] {
-  const bandSeries = frames[0].shape.map((_, band) => frames.map((frame) => frame.shape[band]));
-  return [
-    ...bandSeries.map((series) => computeWeightedMean(series, frames)),
-    ...bandSeries.map((series) => Math.sqrt(standardDeviation(series))),
-    mean(bandSeries.map((series) => mean(computeDeltas(series).map(Math.abs)))),
-    mean(bandSeries.map((series) => Math.abs(computeTrend(series)))),
-  ];
+/** The mean of each band is omitted, since it depends on the microphone and the room. */
+function describeBandVariation(frames: SpectralFrame[]): number[] {
+  return frames[0].shape.map((_, band) =>
+    Math.sqrt(standardDeviation(frames.map((frame) => frame.shape[band]))),
+  );
+}
+
+/** Measures the depth and width of resonances, but not their snorer-specific frequencies. */
+function describeResonances(spectra: number[][], cepstrumAnalyzer: SpectrumAnalyzer): number[] {
+  const logSpectrum = sumSpectra(spectra)
+    .subarray(CEPSTRUM_START_BIN, CEPSTRUM_START_BIN + CEPSTRUM_FRAME_SIZE)
+    .map(Math.log);
+  const meanLogPower = sumRange(logSpectrum, 0, CEPSTRUM_FRAME_SIZE) / CEPSTRUM_FRAME_SIZE;
+  const ripple = logSpectrum.map((logPower) => logPower - meanLogPower);
+  return averageBands(cepstrumAnalyzer.computePowerSpectrum(ripple, 0), QUEFRENCY_EDGE_BINS).map(
+    (power) => Math.log(power + RIPPLE_POWER_FLOOR),
+  );
 }
 
 function describeSeries(values: number[], frames: SpectralFrame[]): number[] {
@@ -104,22 +120,24 @@ function describeSeries(values: number[], frames: SpectralFrame[]): number[] {
   ];
 }
 
-function computeCovariance(left: SpectralFrame, right: SpectralFrame, region: number): number {
+function computeCovariance(left: number[], right: number[], region: number): number {
   const startBin = REGION_EDGE_BINS[region];
   const endBin = REGION_EDGE_BINS[region + 1];
   let sum = 0;
-  for (let bin = startBin; bin < endBin; bin++)
-    sum += left.fineStructure[bin] * right.fineStructure[bin];
+  for (let bin = startBin; bin < endBin; bin++) sum += left[bin] * right[bin];
   return sum / (endBin - startBin);
 }
 
 /** Motors and instruments hold their harmonics, voices move them, and snores barely have any. */
 function describeHarmonics(frames: SpectralFrame[], region: number): number[] {
-  const variances = frames.map((frame) => computeCovariance(frame, frame, region) + POWER_FLOOR);
+  const structures = frames.map(({ fineStructure }) => fineStructure);
+  const variances = structures.map(
+    (structure) => computeCovariance(structure, structure, region) + POWER_FLOOR,
+  );
   const correlations = [1, FRAME_COUNT / 3].map((lag) => {
-    const covariances = frames
+    const covariances = structures
       .slice(lag)
-      .map((frame, index) => computeCovariance(frame, frames[index], region));
+      .map((structure, index) => computeCovariance(structure, structures[index], region));
     return mean(covariances) / mean(variances);
   });
   const logVariances = variances.map(Math.log);
@@ -130,17 +148,19 @@ function describeHarmonics(frames: SpectralFrame[], region: number): number[] {
   ];
 }
 
-/** Describes the timbre and pitch of an 8 kHz signal, independently of its gain. */
+/** Describes the timbre of an 8 kHz signal, independently of its gain. */
 export function extractSpectralFeatures(
   signal: Float32Array,
   analyzer: SpectrumAnalyzer,
+  cepstrumAnalyzer: SpectrumAnalyzer,
 ): number[] {
-  const frames = spreadOffsets(signal.length - SPECTRAL_FRAME_SIZE, FRAME_COUNT).map((offset) =>
-    analyzeFrame(analyzer.computePowerSpectrum(signal, offset), analyzer),
-  );
-  const seriesKeys = ['logCentroid', 'harmonicity', 'logPitchLag'] as const;
+  const offsets = spreadOffsets(signal.length - SPECTRAL_FRAME_SIZE, FRAME_COUNT);
+  const spectra = offsets.map((offset) => analyzer.computePowerSpectrum(signal, offset));
+  const frames = spectra.map((spectrum) => analyzeFrame(spectrum, analyzer));
+  const seriesKeys = ['logCentroid', 'harmonicity'] as const;
   return [
-    ...describeShape(frames),
+    ...describeBandVariation(frames),
+    ...describeResonances(spectra, cepstrumAnalyzer),
     ...seriesKeys.flatMap((key) =>
       describeSeries(
         frames.map((frame) => frame[key]),

@@ -71,6 +71,15 @@ export function averageBands(values: ArrayLike<number>, edges: number[]): number
     .map((end, band) => sumRange(values, edges[band], end) / (end - edges[band]));
 }
 
+export function sumSpectra(spectra: number[][]): Float32Array {
+  const binCount = spectra[0].length;
+  const total = new Float32Array(binCount);
+  for (const spectrum of spectra) {
+    for (let bin = 0; bin < binCount; bin++) total[bin] += spectrum[bin];
+  }
+  return total;
+}
+
 /** Returns `count` evenly spaced integers from 0 to `lastOffset`. */
 export function spreadOffsets(lastOffset: number, count: number): number[] {
   return Array.from({ length: count }, (_, index) =>
