@@ -1,8 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import Papa from 'papaparse';
-
 import {
   createSnoreClassifier,
   type SnoreClassifier,
@@ -16,7 +14,12 @@ import { buildExamples, type Example } from './training/examples';
 import { assignFolds } from './training/folds';
 import { trainModel } from './training/trainModel';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../domain/snoring/detector');
+const ROOT_DIRECTORY = path.join(__dirname, '../..');
+const WEIGHTS_PATH = path.join(
+  ROOT_DIRECTORY,
+  'domain/snoring/detector/snoreClassifier.weights.json',
+);
+const CREDITS_PATH = path.join(ROOT_DIRECTORY, 'data/snoreRecordingCredits.generated.json');
 const SIGNIFICANT_DIGITS = 4;
 const FOLD_COUNT = 6;
 
@@ -24,7 +27,7 @@ function writeModel(model: SnoreModel): void {
   const json = JSON.stringify(model, (_, value: unknown) =>
     typeof value === 'number' ? Number(value.toPrecision(SIGNIFICANT_DIGITS)) : value,
   );
-  writeFileSync(path.join(OUTPUT_DIRECTORY, 'snoreClassifier.weights.json'), `${json}\n`);
+  writeFileSync(WEIGHTS_PATH, `${json}\n`);
 }
 
 function writeCredits(recordings: Recording[]): void {
@@ -32,12 +35,10 @@ function writeCredits(recordings: Recording[]): void {
   const sources = new Map(
     attributed.map((recording) => [recording.source_url + recording.title, recording]),
   );
-  const csv = Papa.unparse([...sources.values()], {
-    columns: ['author', 'title', 'source_url', 'license'],
-    escapeFormulae: true,
-    newline: '\n',
-  });
-  writeFileSync(path.join(OUTPUT_DIRECTORY, 'trainingCredits.generated.csv'), `${csv}\n`);
+  const lines = [...sources.values()].map(({ title, author, license, source_url: sourceUrl }) =>
+    JSON.stringify({ title, author, license, sourceUrl }),
+  );
+  writeFileSync(CREDITS_PATH, `[\n${lines.join(',\n')}\n]\n`);
 }
 
 function printCrossValidation(recordings: Recording[], examples: Example[]): void {
