@@ -1,6 +1,7 @@
+import { buildEpochs, buildSleep } from '@/dev/testing/phaseBuilders';
+
 import { createCycleTermTracker } from './cyclePrior';
 import { observeNight } from './observations';
-import { buildEpochs, buildSleep } from './testBuilders';
 
 const computeTerms = (epochs) => observeNight(epochs).map(createCycleTermTracker(0));
 

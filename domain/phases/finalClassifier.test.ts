@@ -1,6 +1,7 @@
+import { buildEpochs, buildFixedModel, buildGaps, buildSleep } from '@/dev/testing/phaseBuilders';
+
 import finalModel from './final.weights.json';
 import { classifyNight } from './finalClassifier';
-import { buildEpochs, buildFixedModel, buildGaps, buildSleep } from './testBuilders';
 
 const ALWAYS_LIGHT = buildFixedModel(finalModel, { awake: -9, rem: -9, light: 9, deep: -9 });
 

@@ -1,6 +1,7 @@
+import { buildEpochs, buildFixedModel, buildGaps } from '@/dev/testing/phaseBuilders';
+
 import liveModel from './live.weights.json';
 import { createLivePhaseClassifier } from './liveClassifier';
-import { buildEpochs, buildFixedModel, buildGaps } from './testBuilders';
 
 const ALWAYS_LIGHT = buildFixedModel(liveModel, { awake: -9, rem: -9, light: 9, deep: -9 });
 

@@ -1,5 +1,6 @@
+import { buildEpochs, buildGaps, buildSleep } from '@/dev/testing/phaseBuilders';
+
 import { assessSignalQuality } from './signalQuality';
-import { buildEpochs, buildGaps, buildSleep } from './testBuilders';
 
 const SENSOR_NOISE = Array.from({ length: 960 }, (_, index) =>
   buildEpochs(1, 1 + (index % 9) / 10),

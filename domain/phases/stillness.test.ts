@@ -1,6 +1,7 @@
+import { buildEpochs, buildGaps } from '@/dev/testing/phaseBuilders';
+
 import { observeNight } from './observations';
 import { createStillnessTracker } from './stillness';
-import { buildEpochs, buildGaps } from './testBuilders';
 
 const getLastStillness = (epochs) => observeNight(epochs).map(createStillnessTracker()).at(-1);
 
