@@ -1,9 +1,10 @@
 import { readFileSync, statSync } from 'node:fs';
 
 import Papa from 'papaparse';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 const MAX_FILE_BYTES = 5_000_000;
+const DELIMITERS = [',', ';', '\t'];
 
 function readText(filePath: string): string {
   const stats = statSync(filePath, { throwIfNoEntry: false });
@@ -24,18 +25,22 @@ export function readCsvFile<Schema extends z.ZodObject>(
   const lines = readText(filePath)
     .split(/\r\n|\r|\n/)
     .filter((line) => line.trim() !== '');
+  if (lines.length === 0) throw new Error(`${filePath}: the file is empty`);
   const { data, errors, meta } = Papa.parse<Record<string, string>>(lines.join('\n'), {
     header: true,
-    delimiter: ',',
-    transformHeader: (header) => header.trim(),
+    // Papa's own guess fails on a file with a truncated row.
+    delimiter: DELIMITERS.find((delimiter) => lines[0].includes(delimiter)),
+    transformHeader: (header) => header.trim().toLowerCase(),
     transform: (cell) => cell.trim(),
   });
 
   const missingColumns = Object.keys(rowSchema.shape).filter(
-    (name) => !meta.fields?.includes(name),
+    (name) => !meta.fields?.includes(name) && !(rowSchema.shape[name] instanceof z.ZodOptional),
   );
   if (missingColumns.length > 0) {
-    throw new Error(`${filePath}: the comma-separated header lacks ${missingColumns.join(', ')}`);
+    throw new Error(
+      `${filePath}: the header, which must be the first line, lacks ${missingColumns.join(', ')}`,
+    );
   }
   if (errors.length > 0) {
     throw new Error(`${filePath}: row ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`);

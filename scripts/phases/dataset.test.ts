@@ -25,6 +25,30 @@ it('accepts a byte order mark, CRLF, blank lines and padded cells', () => {
   expect(readDataset(directory)).toEqual([{ subjectId: '7', epochs: [EPOCH], labels: ['deep'] }]);
 });
 
+it.each([';', '\t'])('accepts the delimiter %j', (delimiter) => {
+  writeFileSync(filePath, `${HEADER}\n,1,2,3`.replaceAll(',', delimiter));
+
+  expect(readEpochFile(filePath)).toEqual([EPOCH]);
+});
+
+it('ignores the case of the header', () => {
+  writeFileSync(filePath, `${HEADER.toUpperCase()}\n,1,2,3`);
+
+  expect(readEpochFile(filePath)).toEqual([EPOCH]);
+});
+
+it('rejects a total row', () => {
+  writeFileSync(filePath, `epoch_index,${HEADER}\n0,,1,2,3\nTotal,,1,2,3`);
+
+  expect(() => readEpochFile(filePath)).toThrow('night.csv: row 2: epoch_index is "Total"');
+});
+
+it('names an empty file', () => {
+  writeFileSync(filePath, '');
+
+  expect(() => readEpochFile(filePath)).toThrow('night.csv: the file is empty');
+});
+
 it('reads a row of empty cells as a gap', () => {
   writeFileSync(filePath, `${HEADER}\n,,,\n,1,2,3`);
 

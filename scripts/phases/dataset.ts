@@ -14,7 +14,7 @@ export interface LabelledNight {
 }
 
 const NUMBER_ERROR = 'expected a number of 0 or more, or an empty cell';
-const statisticCell = z
+const numberCell = z
   .string()
   .transform((cell) => (cell === '' ? null : Number(cell)))
   .pipe(z.number(NUMBER_ERROR).nonnegative(NUMBER_ERROR).nullable());
@@ -25,9 +25,11 @@ const stageCell = z
 const identifierCell = z.string().min(1, 'expected an identifier');
 
 const motionRow = z.object({
-  magnitude_std_mg: statisticCell,
-  mean_abs_delta_mg: statisticCell,
-  max_abs_delta_mg: statisticCell,
+  // Read only to reject a spreadsheet's total row.
+  epoch_index: numberCell.optional(),
+  magnitude_std_mg: numberCell,
+  mean_abs_delta_mg: numberCell,
+  max_abs_delta_mg: numberCell,
 });
 const labelledRow = motionRow.extend({ stage: stageCell });
 const manifestRow = z.object({ night_id: identifierCell, subject_id: identifierCell });
