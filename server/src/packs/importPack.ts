@@ -23,6 +23,8 @@ interface ImportResult {
   trackCount: number;
   /** Tracks that were added or updated. */
   changedCount: number;
+  /** Synthetic-voice tracks that were skipped, because the catalog has a person's recording. */
+  skippedCount: number;
 }
 
 /** The lock keeps one import from deleting a file that another is about to refer to. */
@@ -34,6 +36,16 @@ function runImportTransaction<Result>(
     await acquireTransactionLock(transaction, 'catalog-import');
     return callback(transaction);
   });
+}
+
+/** A person's recording takes precedence over a synthetic voice, whatever the order of imports. */
+function omitSupersededEntries(entries: PackEntry[], storedTracks: StoredTrackRow[]): PackEntry[] {
+  const recordedIds = new Set(
+    storedTracks.filter((track) => !track.is_synthetic_voice).map((track) => track.id),
+  );
+  return entries.filter(
+    ({ track }) => !(track.credits.isSyntheticVoice && recordedIds.has(track.id)),
+  );
 }
 
 async function findOutdatedEntries(
@@ -87,18 +99,29 @@ export async function importPack(
   signal?: AbortSignal,
 ): Promise<ImportResult> {
   const { database, mediaDirectory } = target;
-  const entries = await readPack(packDirectory);
+  const packEntries = await readPack(packDirectory);
   await mkdir(mediaDirectory, { recursive: true });
-  const result = await runImportTransaction(database, async (transaction) => {
-    const previousTracks = await listStoredTracks(transaction);
-    const outdatedEntries = await findOutdatedEntries(entries, previousTracks, mediaDirectory);
-    const changedCount = await writeEntries(transaction, mediaDirectory, outdatedEntries, signal);
-    return { previousTracks, changedCount };
-  });
-  if (result.changedCount > 0) await deleteReplacedFiles(target, result.previousTracks);
-  return { trackCount: entries.length, changedCount: result.changedCount };
+  const { previousTracks, ...counts } = await runImportTransaction(
+    database,
+    async (transaction) => {
+      const previousTracks = await listStoredTracks(transaction);
+      const entries = omitSupersededEntries(packEntries, previousTracks);
+      const outdatedEntries = await findOutdatedEntries(entries, previousTracks, mediaDirectory);
+      const changedCount = await writeEntries(transaction, mediaDirectory, outdatedEntries, signal);
+      return { previousTracks, changedCount, skippedCount: packEntries.length - entries.length };
+    },
+  );
+  if (counts.changedCount > 0) await deleteReplacedFiles(target, previousTracks);
+  return { trackCount: packEntries.length, ...counts };
 }
 
-export function formatImportResult({ trackCount, changedCount }: ImportResult): string {
-  return `Tracks: ${changedCount} added or updated, ${trackCount - changedCount} unchanged.`;
+export function formatImportResult({
+  trackCount,
+  changedCount,
+  skippedCount,
+}: ImportResult): string {
+  const unchangedCount = trackCount - changedCount - skippedCount;
+  const parts = [`${changedCount} added or updated`, `${unchangedCount} unchanged`];
+  if (skippedCount > 0) parts.push(`${skippedCount} skipped to keep a person's recording`);
+  return `Tracks: ${parts.join(', ')}.`;
 }

@@ -3,13 +3,15 @@ import { TRACK_COLUMNS, type TrackRow } from '../catalog/trackRow.ts';
 import type { Queryable } from '../database/database.ts';
 
 export interface StoredTrackRow {
+  id: string;
+  is_synthetic_voice: boolean;
   fingerprint: string | null;
   file_names: string[];
 }
 
 export async function listStoredTracks(database: Queryable): Promise<StoredTrackRow[]> {
   const { rows } = await database.query<StoredTrackRow>(
-    `SELECT fingerprint,
+    `SELECT id, credits @> '{"isSyntheticVoice": true}' AS is_synthetic_voice, fingerprint,
             array_remove(ARRAY[audio_file, preview_file, cover_file, transcript_file], NULL)
               AS file_names
      FROM tracks LEFT JOIN track_sources ON track_sources.track_id = tracks.id`,

@@ -36,7 +36,7 @@ const creditsSchema = z
   .strictObject({
     narrator: labelSchema,
     author: labelSchema,
-    license: labelSchema,
+    license: textSchema,
     sourceUrl: textSchema.pipe(z.httpUrl()),
     isSyntheticVoice: z.boolean(),
   })

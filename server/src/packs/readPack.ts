@@ -27,12 +27,22 @@ export interface PackEntry extends ManifestEntry {
   fingerprint: string;
 }
 
+function assertConvertedTrack(data: object, location: string): void {
+  if ('file' in data && !('files' in data)) {
+    throw new Error(
+      `${location}: has "file" instead of "files", so this is a source manifest. ` +
+        'Convert it first: npm run content:convert -- <source_directory> <pack_directory>',
+    );
+  }
+}
+
 async function readManifest(manifestPath: string): Promise<ManifestEntry[]> {
   const { tracks } = parsePackData(manifestSchema, await readJsonFile(manifestPath), manifestPath);
   const seenIds = new Set<string>();
   return tracks.map((data, index) => {
     const label = typeof data.id === 'string' ? `track "${data.id}"` : `tracks[${index}]`;
     const location = `${manifestPath}: ${label}`;
+    assertConvertedTrack(data, location);
     const track = parsePackData(manifestTrackSchema, data, location);
     if (seenIds.has(track.id)) throw new InputError(`${location}: id is not unique`);
     seenIds.add(track.id);
