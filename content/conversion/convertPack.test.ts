@@ -42,3 +42,9 @@ test('names a manifest that is not JSON', async () => {
   writeFileSync(path.join(options.sourceDirectory, 'manifest.json'), '{"tracks": [');
   await expect(convertPack(options)).rejects.toThrow('manifest.json: Unexpected end of JSON');
 });
+
+test('rejects a manifest that is not UTF-8', async () => {
+  const options = buildOptions();
+  writeFileSync(path.join(options.sourceDirectory, 'manifest.json'), '{"title": "Été"}', 'latin1');
+  await expect(convertPack(options)).rejects.toThrow('not valid for encoding utf-8');
+});

@@ -55,6 +55,7 @@ export async function convertPack(options: ConversionOptions): Promise<ManifestT
   return withTemporaryDirectory(async (stagingDirectory) => {
     createPackDirectories(stagingDirectory);
     const tracks: ManifestTrack[] = [];
+    onProgress?.(0, recordings.length);
     for (const recording of recordings) {
       tracks.push(await convertRecording(recording, sourceDirectory, stagingDirectory));
       onProgress?.(tracks.length, recordings.length);

@@ -11,7 +11,7 @@ const FILE_FIELDS = ['file', 'cover', 'transcript'] as const;
 function readJsonFile(filePath: string): unknown {
   try {
     // TextDecoder removes the byte order mark that Windows editors write.
-    return JSON.parse(new TextDecoder().decode(readFileSync(filePath)));
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(filePath)));
   } catch (error) {
     throw wrapError(filePath, error);
   }

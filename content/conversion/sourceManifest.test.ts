@@ -48,6 +48,25 @@ test('keeps the narrator, authors, license and source', () => {
   });
 });
 
+test('adds the changes note and the conversion to the license text', () => {
+  const [{ metadata }] = parseTracks({ ...RAIN, license: 'CC BY 4.0', changes: 'Cut to a loop.' });
+  expect(metadata.credits.license).toBe(
+    'CC BY 4.0\nCut to a loop.\nLoudness adjusted and re-encoded for Moonwake.',
+  );
+});
+
+test('keeps localized titles', () => {
+  const [{ metadata }] = parseTracks({ ...RAIN, localizedTitles: { de: 'Regen' } });
+  expect(metadata.localizedTitles).toEqual({ de: 'Regen' });
+});
+
+test('accepts a Windows path', () => {
+  expect(parseTracks({ ...RAIN, file: 'takes\\rain.ogg' })[0]).toMatchObject({
+    file: 'takes/rain.ogg',
+    metadata: { id: 'field-rain' },
+  });
+});
+
 test('gives a replacement the metadata and cover of its library title', () => {
   expect(parseTracks({ id: 'en-lake', file: 'lake.wav' })[0]).toMatchObject({
     metadata: { id: 'en-lake', title: 'The Lake', kind: 'story', premium: true },
@@ -62,6 +81,7 @@ test('removes the synthetic voice label from a replacement', () => {
 
 test.each([
   [{ title: '' }, 'field "title" is missing'],
+  [{ title: 'Rain\0' }, 'field "title" is "Rain\\u0000": must not contain control characters'],
   [{ kind: 'song' }, 'field "kind" is "song"'],
   [{ kind: 'story' }, 'field "language" is required for kind story'],
   [{ id: '../rain' }, 'field "id" is "../rain"'],

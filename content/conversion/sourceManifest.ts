@@ -19,8 +19,19 @@ export interface Recording {
 }
 
 const SPOKEN_KINDS = ['story', 'kidsStory', 'meditation'];
+/** Follows a source's `changes` note, which alone would not describe the converted audio. */
+const CONVERSION_NOTE = 'Loudness adjusted and re-encoded for Moonwake.';
 
-const textSchema = z.string().trim().min(1);
+const textSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .regex(/^[\P{Control}\t\r\n]*$/u, 'must not contain control characters');
+const pathSchema = textSchema.overwrite((file) => file.replaceAll('\\', '/'));
+const languageSchema = textSchema.regex(
+  /^[a-z]{2,3}(-[A-Za-z0-9]{2,8})*$/,
+  'expected a language code such as "en"',
+);
 const idSchema = textSchema.regex(
   /^[A-Za-z0-9][\w.-]*$/,
   'expected ASCII letters and digits, joined by "-", "_" or "."',
@@ -29,22 +40,21 @@ const manifestSchema = z.object({
   id: idSchema.nullish(),
   tracks: z.array(z.record(z.string(), z.unknown())).min(1),
 });
-const identitySchema = z.object({ id: idSchema.optional(), file: textSchema });
+const identitySchema = z.object({ id: idSchema.optional(), file: pathSchema });
 const filesSchema = z.object({
-  file: textSchema,
+  file: pathSchema,
   sha256: z.hash('sha256').toLowerCase().optional(),
-  cover: textSchema.optional(),
-  transcript: textSchema.optional(),
+  cover: pathSchema.optional(),
+  transcript: pathSchema.optional(),
 });
 const metadataSchema = z.object({
   id: idSchema,
   title: textSchema,
   kind: z.enum(['sound', 'music', 'story', 'kidsStory', 'meditation', 'brainwave']),
   category: textSchema,
-  language: textSchema
-    .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8})*$/, 'expected a language code such as "en"')
-    .default(NEUTRAL_LANGUAGE),
+  language: languageSchema.default(NEUTRAL_LANGUAGE),
   premium: z.boolean().default(false),
+  localizedTitles: z.record(languageSchema, textSchema).optional(),
   summary: textSchema.optional(),
   icon: textSchema.optional(),
   ageRange: z.enum(['2-4', '5-7', '8-10']).optional(),
@@ -59,22 +69,26 @@ const creditsSchema = z
     editor: textSchema,
     license: textSchema,
     licenseUrl: z.httpUrl(),
+    changes: textSchema,
     source: z.httpUrl(),
   })
   .partial()
-  .transform(({ narrator, author, translator, editor, license, licenseUrl, source }) => ({
+  .transform(({ narrator, author, translator, editor, license, licenseUrl, changes, source }) => ({
     narrator,
     author: joinParts([
       author,
       translator && `translated by ${translator}`,
       editor && `edited by ${editor}`,
     ]),
-    license: joinParts([license, licenseUrl]),
+    license: joinParts(
+      [joinParts([license, licenseUrl]), changes, changes && CONVERSION_NOTE],
+      '\n',
+    ),
     sourceUrl: source,
   }));
 
-function joinParts(parts: (string | undefined)[]): string | undefined {
-  return parts.filter(Boolean).join(', ') || undefined;
+function joinParts(parts: (string | undefined)[], separator = ', '): string | undefined {
+  return parts.filter(Boolean).join(separator) || undefined;
 }
 
 /** Exported metadata writes an absent field as null or "". */
