@@ -1,5 +1,3 @@
-import { existsSync } from 'node:fs';
-
 import { pino } from 'pino';
 
 import { createApp } from './app.ts';
@@ -8,7 +6,6 @@ import { createMailer } from './auth/mailer.ts';
 import { DEFAULT_RATE_LIMITS } from './auth/rateLimits.ts';
 import { runCommand, waitForShutdownSignal } from './commands/runCommand.ts';
 import { createDatabase } from './database/database.ts';
-import { InputError } from './errors.ts';
 import { startHttpServer } from './http/httpServer.ts';
 import { loadStoreVerifiers } from './purchases/storeVerifiers.ts';
 import { parseSettings, serverSettingsSchema } from './settings.ts';
@@ -17,9 +14,6 @@ const QUERY_TIMEOUT_MS = 8_000;
 
 await runCommand(async () => {
   const settings = parseSettings(serverSettingsSchema, process.env);
-  if (!existsSync(settings.MEDIA_DIRECTORY)) {
-    throw new InputError(`MEDIA_DIRECTORY ${settings.MEDIA_DIRECTORY} does not exist`);
-  }
   const shutdownSignal = waitForShutdownSignal();
   const logger = pino({ level: settings.LOG_LEVEL });
   const database = createDatabase({

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import path from 'node:path';
 
 import { pickBy } from 'es-toolkit';
@@ -8,19 +9,38 @@ import { InputError } from './errors.ts';
 const MIN_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;
 
+/** The host may be empty, as in `postgres://user@/name?host=/run/postgresql`. */
+function isWellFormedUrl(url: string): boolean {
+  return URL.canParse(url.replace('@/', '@localhost/')) && !url.includes('#');
+}
+
+function isDirectory(directory: string): boolean {
+  return statSync(directory, { throwIfNoEntry: false })?.isDirectory() ?? false;
+}
+
+function createUrlSchema(prefixPattern: RegExp, message: string): z.ZodString {
+  return z
+    .string()
+    .regex(prefixPattern, { message, abort: true })
+    .refine(isWellFormedUrl, 'malformed URL; percent-encode "#", "/" and "?" in the password');
+}
+
+const directorySchema = z.string().overwrite((directory) => path.resolve(directory));
+
 export const databaseSettingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  DATABASE_URL: createUrlSchema(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
 });
 
 export const storageSettingsSchema = databaseSettingsSchema.extend({
-  MEDIA_DIRECTORY: z.string().transform((directory) => path.resolve(directory)),
+  MEDIA_DIRECTORY: directorySchema,
 });
 
 export const portSchema = z.coerce.number().int().min(0).max(MAX_PORT).default(4000);
 
-export const serverSettingsSchema = storageSettingsSchema
+export const serverSettingsSchema = databaseSettingsSchema
   .extend({
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MEDIA_DIRECTORY: directorySchema.refine(isDirectory, 'expected an existing directory'),
+    SMTP_URL: createUrlSchema(/^smtps?:\/\/[^/]/, 'expected an smtp:// or smtps:// URL'),
     MAIL_FROM: z.string().includes('@'),
     SIGN_IN_CODE_SECRET: z.string().min(MIN_SECRET_LENGTH),
     HOST: z.string().optional(),

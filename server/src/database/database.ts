@@ -5,6 +5,7 @@ import { getErrorMessage } from '../errors.ts';
 const CONNECTION_TIMEOUT_MS = 5_000;
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 export class DatabaseUnavailableError extends Error {
   constructor(cause: unknown) {
@@ -36,9 +37,13 @@ function throwUnavailableError(cause: unknown): never {
 }
 
 function throwQueryError(error: unknown): never {
-  const isStatementError =
-    error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
-  throw isStatementError ? error : new DatabaseUnavailableError(error);
+  if (!(error instanceof pg.DatabaseError) || UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '')) {
+    throwUnavailableError(error);
+  }
+  if (error.code === UNDEFINED_TABLE_SQLSTATE) {
+    throwUnavailableError(`${error.message}; run "npm run migrate"`);
+  }
+  throw error;
 }
 
 function createQueryable(connection: pg.Pool | pg.PoolClient): Queryable {
