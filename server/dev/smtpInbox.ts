@@ -4,6 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
 
+import { emailSchema } from '../src/auth/authSchemas.ts';
+
 interface InboxMessage {
   recipient: string;
   subject?: string;
@@ -30,7 +32,8 @@ export async function startSmtpInbox(
     const { subject, text } = await simpleParser(stream);
     for (const { address } of session.envelope.rcptTo) {
       const message = { recipient: address, subject, text, code: text?.match(/\b\d{6}\b/)?.[0] };
-      latestMessages.set(address, message);
+      // smtp-server decodes an internationalized domain, and lookups use its ASCII form.
+      latestMessages.set(emailSchema.parse(address), message);
       onMessage?.(message);
     }
   }

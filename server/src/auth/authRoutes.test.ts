@@ -3,15 +3,33 @@ import { expect, vi } from 'vitest';
 import { deleteExpiredRecords } from './expiredRecords.ts';
 import { test } from '../../testing/fixtures.ts';
 
-test.for([' User@Example.com ', 'ｕｓｅｒ＠ｅｘａｍｐｌｅ．ｃｏｍ'])(
-  'treats "%s" as user@example.com',
-  async (email, { server }) => {
-    const { account } = await server.signIn('user@example.com');
-    await server.api.post('/auth/code').send({ email }).expect(204);
-    const { code } = server.inbox.getLatestMessage('user@example.com');
-    expect((await server.verifyCode(email, code)).body.account).toEqual(account);
-  },
-);
+test.for([
+  ' User@Example.com ',
+  'ｕｓｅｒ＠ｅｘａｍｐｌｅ．ｃｏｍ',
+  'user@example。com',
+  '\u202Auser@example.com\u202C',
+])('treats "%s" as user@example.com', async (email, { server }) => {
+  const { account } = await server.signIn('user@example.com');
+  await server.api.post('/auth/code').send({ email }).expect(204);
+  const { code } = server.inbox.getLatestMessage('user@example.com');
+  expect((await server.verifyCode(email, code)).body.account).toEqual(account);
+});
+
+test.for([
+  ['o’brien@example.com', "o'brien@example.com"],
+  ['user@müller.example', 'user@xn--mller-kva.example'],
+])('signs in %s as %s', async ([email, expectedEmail], { server }) => {
+  await server.api.post('/auth/code').send({ email }).expect(204);
+  const { code } = server.inbox.getLatestMessage(expectedEmail);
+  expect((await server.verifyCode(email, code)).body.account.email).toBe(expectedEmail);
+});
+
+test('accepts a code pasted with direction marks and an en dash', async ({ server }) => {
+  const code = await server.requestCode('user@example.com');
+  await server
+    .verifyCode('user@example.com', `\u202D${code.slice(0, 3)}–${code.slice(3)}\u202C`)
+    .expect(200);
+});
 
 test.for(['', 'user', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@example.com', 42])(
   'rejects email %j',

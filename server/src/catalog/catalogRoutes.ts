@@ -1,9 +1,9 @@
 import { Router } from 'express';
-import isFresh from 'fresh';
 
 import { createCatalogCache } from './catalogCache.ts';
 import { catalogQuerySchema } from './catalogSchemas.ts';
 import type { Queryable } from '../database/database.ts';
+import { hasCurrentEtag } from '../http/entityTags.ts';
 import { parseRequest } from '../http/parseRequest.ts';
 
 export function createCatalogRoutes(database: Queryable): Router {
@@ -14,9 +14,7 @@ export function createCatalogRoutes(database: Queryable): Router {
     const { body, gzipBody, etag } = await cache.getCatalog(query);
     response.vary('Accept-Encoding').set({ ETag: etag, 'Cache-Control': 'public, no-cache' });
 
-    // `request.fresh` is false under "Cache-Control: no-cache", which fetch() adds by itself to
-    // every request that sets If-None-Match.
-    if (isFresh({ 'if-none-match': request.headers['if-none-match'] }, { etag })) {
+    if (hasCurrentEtag(request, etag)) {
       response.status(304).end();
     } else if (request.acceptsEncodings('gzip')) {
       response.type('json').set('Content-Encoding', 'gzip').send(gzipBody);

@@ -89,10 +89,16 @@ test('reports an unsatisfiable range', async ({ server }) => {
   expect(response.body.code).toBe('rangeNotSatisfiable');
 });
 
-test('revalidates a file by ETag', async ({ server }) => {
-  const { etag } = (await server.api.head('/tracks/rain/file')).headers;
-  await server.api.get('/tracks/rain/file').set('If-None-Match', etag).expect(304);
-});
+test.for([{}, { 'Cache-Control': 'no-cache' }])(
+  'revalidates a file by ETag with headers %j',
+  async (headers, { server }) => {
+    const { etag } = (await server.api.head('/tracks/rain/file')).headers;
+    await server.api
+      .get('/tracks/rain/file')
+      .set({ ...headers, 'If-None-Match': etag })
+      .expect(304);
+  },
+);
 
 test('marks only the current version as immutable', async ({ server }) => {
   const [{ url }] = (await server.api.get('/tracks')).body.tracks;

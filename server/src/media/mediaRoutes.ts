@@ -12,6 +12,7 @@ import { createUnauthorizedError, getBearerTokenHash } from '../auth/sessions.ts
 import { trackParametersSchema } from '../catalog/catalogSchemas.ts';
 import type { Database } from '../database/database.ts';
 import { ApiError } from '../http/apiError.ts';
+import { hasCurrentEtag } from '../http/entityTags.ts';
 import { parseRequest } from '../http/parseRequest.ts';
 
 export interface MediaDependencies {
@@ -44,12 +45,17 @@ function createMediaHandler(
     if (isRestricted) assertEntitlement(access);
 
     const version = getContentVersion(access.file_name);
-    // Express's default for this extension is the unregistered audio/x-flac.
-    if (getFileExtension(access.file_name) === 'flac') response.type('audio/flac');
+    const etag = `"${version}"`;
     response.set({
-      ETag: `"${version}"`,
+      ETag: etag,
       'Cache-Control': getCacheControl(isRestricted, request.query.v === version),
     });
+    if (hasCurrentEtag(request, etag)) {
+      response.status(304).end();
+      return;
+    }
+    // Express's default for this extension is the unregistered audio/x-flac.
+    if (getFileExtension(access.file_name) === 'flac') response.type('audio/flac');
     response.sendFile(access.file_name, { root: mediaDirectory });
   };
 }
