@@ -7,7 +7,7 @@ import pg from 'pg';
 
 import { runWithClient } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrateDatabase.ts';
-import { getErrorMessage, InputError } from '../src/errors.ts';
+import { getErrorMessage } from '../src/errors.ts';
 import type { StorageSettings } from '../src/settings.ts';
 
 const MAINTENANCE_DATABASE_NAME = 'postgres';
@@ -45,7 +45,7 @@ async function createMissingDatabase(databaseUrl: string): Promise<void> {
       `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
     );
   } catch (error) {
-    throw new InputError(`Cannot create "${name}" at DATABASE_URL: ${getErrorMessage(error)}`);
+    throw new Error(`Cannot create "${name}" at DATABASE_URL: ${getErrorMessage(error)}`);
   }
 }
 

@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 
-import { getErrorMessage, InputError } from './errors.ts';
+import { getErrorMessage } from './errors.ts';
 
 const MAX_JSON_FILE_BYTES = 50_000_000;
 
@@ -12,6 +12,6 @@ export async function readJsonFile(filePath: string): Promise<unknown> {
     }
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(filePath)));
   } catch (error) {
-    throw new InputError(`${filePath}: cannot be read as UTF-8 JSON: ${getErrorMessage(error)}`);
+    throw new Error(`${filePath}: cannot be read as UTF-8 JSON: ${getErrorMessage(error)}`);
   }
 }

@@ -4,8 +4,6 @@ import path from 'node:path';
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { InputError } from './errors.ts';
-
 const MIN_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;
 
@@ -75,5 +73,5 @@ export function parseSettings<Settings>(
   });
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
-  throw new InputError(`Invalid environment settings. ${problems.join('; ')}`);
+  throw new Error(`Invalid environment settings. ${problems.join('; ')}`);
 }

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { getErrorMessage, InputError } from '../errors.ts';
+import { getErrorMessage } from '../errors.ts';
 
 const DEFAULT_SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_POLL_MS = 50;
@@ -38,7 +38,7 @@ export async function startHttpServer(
   try {
     await once(server.listen({ port, host }), 'listening');
   } catch (error) {
-    throw new InputError(`Cannot listen on PORT ${port}: ${getErrorMessage(error)}`);
+    throw new Error(`Cannot listen on PORT ${port}: ${getErrorMessage(error)}`);
   }
   return {
     port: (server.address() as AddressInfo).port,

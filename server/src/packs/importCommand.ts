@@ -3,13 +3,12 @@ import { parseArgs } from 'node:util';
 import { formatImportResult, importPack } from './importPack.ts';
 import { resolveArgumentPath } from '../commands/runCommand.ts';
 import { createDatabase } from '../database/database.ts';
-import { InputError } from '../errors.ts';
 import type { StorageSettings } from '../settings.ts';
 
 export function parsePackDirectoryArgument(): string {
   const [packDirectory, ...extraArguments] = parseArgs({ allowPositionals: true }).positionals;
   if (!packDirectory || extraArguments.length > 0) {
-    throw new InputError('Usage: npm run catalog:import -- <pack_directory>');
+    throw new Error('Usage: npm run catalog:import -- <pack_directory>');
   }
   return resolveArgumentPath(packDirectory);
 }

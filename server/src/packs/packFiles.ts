@@ -5,7 +5,6 @@ import { fileTypeFromFile } from 'file-type';
 
 import { parsePackData } from './parsePackData.ts';
 import { transcriptSchema } from '../catalog/catalogSchemas.ts';
-import { InputError } from '../errors.ts';
 import { readJsonFile } from '../jsonFile.ts';
 import { AUDIO_EXTENSIONS, getFileExtension, type MediaRole } from '../media/mediaFiles.ts';
 
@@ -26,7 +25,7 @@ export interface PackFile {
 
 function assertInsidePack(packDirectory: string, filePath: string): void {
   if (!filePath.startsWith(path.join(packDirectory, path.sep))) {
-    throw new InputError('the path leaves the pack directory');
+    throw new Error('the path leaves the pack directory');
   }
 }
 
@@ -37,19 +36,19 @@ export async function resolvePackFile(
   relativePath: string,
 ): Promise<PackFile> {
   if (path.win32.isAbsolute(relativePath)) {
-    throw new InputError('expected a path relative to the pack directory');
+    throw new Error('expected a path relative to the pack directory');
   }
   const filePath = path.resolve(packDirectory, relativePath.replaceAll('\\', '/'));
   assertInsidePack(packDirectory, filePath);
   const { extensions, maxBytes } = FILE_RULES[role];
   if (!extensions.includes(getFileExtension(filePath))) {
-    throw new InputError(`expected one of the extensions ${extensions.join(', ')}`);
+    throw new Error(`expected one of the extensions ${extensions.join(', ')}`);
   }
   assertInsidePack(packDirectory, await realpath(filePath));
   const stats = await stat(filePath);
-  if (!stats.isFile()) throw new InputError('expected a regular file');
+  if (!stats.isFile()) throw new Error('expected a regular file');
   if (stats.size === 0 || stats.size > maxBytes) {
-    throw new InputError(`size is ${stats.size} bytes, expected 1 to ${maxBytes}`);
+    throw new Error(`size is ${stats.size} bytes, expected 1 to ${maxBytes}`);
   }
   return { path: filePath, sizeBytes: stats.size, changeTimeMs: stats.ctimeMs };
 }
@@ -62,6 +61,6 @@ export async function validateFileContent(role: MediaRole, file: PackFile): Prom
   const extension = getFileExtension(file.path);
   const format = (await fileTypeFromFile(file.path))?.ext ?? 'unknown';
   if (format !== extension && format !== FORMAT_ALIASES[extension]) {
-    throw new InputError(`the content format is ${format}, expected ${extension}`);
+    throw new Error(`the content format is ${format}, expected ${extension}`);
   }
 }

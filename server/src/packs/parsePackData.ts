@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { InputError } from '../errors.ts';
-
 const MAX_REPORTED_ISSUE_COUNT = 3;
 const MAX_QUOTED_VALUE_LENGTH = 60;
 
@@ -12,7 +10,7 @@ function formatIssue({ path, input, message }: z.core.$ZodIssue): string {
   return `${field} = ${JSON.stringify(input).slice(0, MAX_QUOTED_VALUE_LENGTH)}: ${message}`;
 }
 
-/** Throws an InputError that starts with `location` and names the invalid fields and values. */
+/** Throws an error that starts with `location` and names the invalid fields and values. */
 export function parsePackData<Output>(
   schema: z.ZodType<Output>,
   data: unknown,
@@ -21,5 +19,5 @@ export function parsePackData<Output>(
   const result = schema.safeParse(data, { reportInput: true });
   if (result.success) return result.data;
   const problems = result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT).map(formatIssue);
-  throw new InputError(`${location}: ${problems.join('; ')}`);
+  throw new Error(`${location}: ${problems.join('; ')}`);
 }

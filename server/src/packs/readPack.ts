@@ -8,7 +8,7 @@ import pMap from 'p-map';
 import { manifestSchema, type ManifestTrack, manifestTrackSchema } from './manifestSchema.ts';
 import { type PackFile, resolvePackFile, validateFileContent } from './packFiles.ts';
 import { parsePackData } from './parsePackData.ts';
-import { getErrorMessage, InputError } from '../errors.ts';
+import { getErrorMessage } from '../errors.ts';
 import { readJsonFile } from '../jsonFile.ts';
 import { MEDIA_ROLES, type MediaRole } from '../media/mediaFiles.ts';
 
@@ -44,7 +44,7 @@ async function readManifest(manifestPath: string): Promise<ManifestEntry[]> {
     const location = `${manifestPath}: ${label}`;
     assertConvertedTrack(data, location);
     const track = parsePackData(manifestTrackSchema, data, location);
-    if (seenIds.has(track.id)) throw new InputError(`${location}: id is not unique`);
+    if (seenIds.has(track.id)) throw new Error(`${location}: id is not unique`);
     seenIds.add(track.id);
     return { track, location };
   });
@@ -56,7 +56,7 @@ function throwFileError(
   cause: unknown,
 ): never {
   const field = `files.${role} = ${JSON.stringify(track.files[role])}`;
-  throw new InputError(`${location}: ${field}: ${getErrorMessage(cause)}`);
+  throw new Error(`${location}: ${field}: ${getErrorMessage(cause)}`);
 }
 
 async function resolveEntry(packDirectory: string, entry: ManifestEntry): Promise<PackEntry> {
@@ -79,9 +79,7 @@ async function resolveEntry(packDirectory: string, entry: ManifestEntry): Promis
 export async function readPack(packDirectory: string): Promise<PackEntry[]> {
   const manifestPath = path.join(packDirectory, MANIFEST_FILE_NAME);
   if (!existsSync(manifestPath)) {
-    throw new InputError(
-      `${packDirectory}: expected a directory that contains ${MANIFEST_FILE_NAME}`,
-    );
+    throw new Error(`${packDirectory}: expected a directory that contains ${MANIFEST_FILE_NAME}`);
   }
   const entries = await readManifest(manifestPath);
   const realDirectory = await realpath(packDirectory);

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { createAppStoreVerifier } from './appStoreVerifier.ts';
 import { createPlayStoreVerifier, PLAY_STORE_TIMEOUT_MS } from './playStoreVerifier.ts';
 import type { PurchaseVerifier, PurchaseVerifiers } from './purchaseVerifier.ts';
-import { getErrorMessage, InputError } from '../errors.ts';
+import { getErrorMessage } from '../errors.ts';
 import { readJsonFile } from '../jsonFile.ts';
 import type { ServerSettings } from '../settings.ts';
 
@@ -28,7 +28,7 @@ async function loadAppStoreVerifier(
       enableOnlineChecks: true,
     });
   } catch (error) {
-    throw new InputError(`APP_STORE_ROOT_CERTIFICATE_FILE ${filePath}: ${getErrorMessage(error)}`);
+    throw new Error(`APP_STORE_ROOT_CERTIFICATE_FILE ${filePath}: ${getErrorMessage(error)}`);
   }
 }
 
@@ -39,7 +39,7 @@ async function loadPlayStoreVerifier(
   if (!filePath) return undefined;
   const { data: serviceAccount } = serviceAccountSchema.safeParse(await readJsonFile(filePath));
   if (!serviceAccount) {
-    throw new InputError(
+    throw new Error(
       `PLAY_STORE_SERVICE_ACCOUNT_FILE ${filePath}: client_email and private_key are required`,
     );
   }
