@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { runWithProgressBar } from './progressBar';
-import { resolveUserPath, runCommand } from './runCommand';
+import { resolveArgumentPath, runCommand } from './runCommand';
 import { convertPack } from '../conversion/convertPack';
 import { listNarrationSources } from '../narration/sources';
 
@@ -10,7 +10,7 @@ await runCommand(async () => {
   if (positionals.length !== 2) {
     throw new Error('Usage: npm run content:convert -- <source_directory> <pack_directory>');
   }
-  const [sourceDirectory, packDirectory] = positionals.map(resolveUserPath);
+  const [sourceDirectory, packDirectory] = positionals.map(resolveArgumentPath);
   const tracks = await runWithProgressBar('Converting', (onProgress) =>
     convertPack({ sourceDirectory, packDirectory, library: listNarrationSources(), onProgress }),
   );

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { runWithProgressBar } from './progressBar';
-import { resolveUserPath, runCommand } from './runCommand';
+import { resolveArgumentPath, runCommand } from './runCommand';
 import { checkNarration } from '../narration/qualityChecks';
 import { renderScripts } from '../narration/renderScripts';
 import { listScripts, type Script } from '../narration/script';
@@ -35,6 +35,6 @@ await runCommand(async () => {
   if (!values.voices && !values.check) throw new Error(`Expected --voices or --check. ${USAGE}`);
   const ids = positionals.length > 0 ? positionals : undefined;
   const scripts = selectByIds(listScripts(), ids, ({ id }) => id);
-  if (values.voices) await renderWithProgress(scripts, resolveUserPath(values.voices));
+  if (values.voices) await renderWithProgress(scripts, resolveArgumentPath(values.voices));
   if (values.check) await printChecks(scripts);
 });

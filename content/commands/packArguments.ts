@@ -1,4 +1,4 @@
-import { resolveUserPath } from './runCommand';
+import { resolveArgumentPath } from './runCommand';
 import { DEFAULT_PACK_DIRECTORY } from '../pack/packFiles';
 
 /** `parseArgs` options of the commands that work on a pack. Use with `allowPositionals`. */
@@ -21,7 +21,7 @@ export function resolvePackArguments(
     throw new Error(`Unexpected argument "${positionals[0]}"; select tracks with --only <id>...`);
   }
   return {
-    outputDirectory: output ? resolveUserPath(output) : DEFAULT_PACK_DIRECTORY,
+    outputDirectory: output ? resolveArgumentPath(output) : DEFAULT_PACK_DIRECTORY,
     onlyIds: only && [...only, ...positionals],
   };
 }

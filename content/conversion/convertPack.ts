@@ -3,7 +3,7 @@ import { copyFile, cp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { convertAudio } from './convertAudio';
-import { withTemporaryDirectory } from './programs';
+import { runWithTemporaryDirectory } from './programs';
 import { readRecordings } from './sourceFiles';
 import type { Recording } from './sourceManifest';
 import { wrapError } from './validation';
@@ -52,7 +52,7 @@ export async function convertPack(options: ConversionOptions): Promise<ManifestT
     throw new Error(`pack_directory ${packDirectory} is not empty`);
   }
   const recordings = readRecordings(sourceDirectory, library);
-  return withTemporaryDirectory(async (stagingDirectory) => {
+  return runWithTemporaryDirectory(async (stagingDirectory) => {
     createPackDirectories(stagingDirectory);
     const tracks: ManifestTrack[] = [];
     onProgress?.(0, recordings.length);

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { runProgram, withTemporaryDirectory } from './programs';
+import { runProgram, runWithTemporaryDirectory } from './programs';
 import { convertDbToGain } from '../audio/levels';
 
 interface Levels {
@@ -63,7 +63,7 @@ export async function measureLevels(audioPath: string): Promise<Levels> {
 /** Filters, normalizes, limits and encodes the input's first audio stream. */
 export function encodeNormalizedAudio(options: NormalizationOptions): Promise<Buffer> {
   const { inputArgs, filters, targetLufs, format } = options;
-  return withTemporaryDirectory(async (directory) => {
+  return runWithTemporaryDirectory(async (directory) => {
     const filteredPath = path.join(directory, 'filtered.wav');
     const outputPath = path.join(directory, `output.${format.extension}`);
     await runFfmpeg([

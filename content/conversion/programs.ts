@@ -22,7 +22,7 @@ export function runProgram(program: string, args: string[]): Promise<ProgramOutp
   });
 }
 
-export async function withTemporaryDirectory<Result>(
+export async function runWithTemporaryDirectory<Result>(
   run: (directory: string) => Promise<Result>,
 ): Promise<Result> {
   const directory = await mkdtemp(path.join(tmpdir(), 'moonwake-'));

@@ -7,7 +7,7 @@ import { selectVoice } from './voices';
 import { countWordErrors } from './wordErrorRate';
 import { TARGET_LUFS } from '../audio/mastering';
 import { measureLevels, runFfmpeg } from '../conversion/ffmpeg';
-import { runProgram, withTemporaryDirectory } from '../conversion/programs';
+import { runProgram, runWithTemporaryDirectory } from '../conversion/programs';
 
 export interface CheckResult {
   description: string;
@@ -32,7 +32,7 @@ async function checkLevels({ id }: Script): Promise<CheckResult> {
 }
 
 function recognizeSpeech(audioPath: string, startSec: number, endSec: number): Promise<string> {
-  return withTemporaryDirectory(async (directory) => {
+  return runWithTemporaryDirectory(async (directory) => {
     const wavPath = path.join(directory, 'excerpt.wav');
     await runFfmpeg([
       ...['-ss', String(startSec - RECOGNIZER_MARGIN_SEC)],

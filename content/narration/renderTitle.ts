@@ -6,12 +6,12 @@ import type { RenderedTitle } from './renderedFiles';
 import type { RenderPlan } from './renderPlan';
 import { TARGET_LUFS } from '../audio/mastering';
 import { createAacFormat, encodeNormalizedAudio } from '../conversion/ffmpeg';
-import { withTemporaryDirectory } from '../conversion/programs';
+import { runWithTemporaryDirectory } from '../conversion/programs';
 
 const BITRATE_KBPS = 24;
 
 export function renderTitle(plan: RenderPlan, voicesDirectory: string): Promise<RenderedTitle> {
-  return withTemporaryDirectory(async (temporaryDirectory) => {
+  return runWithTemporaryDirectory(async (temporaryDirectory) => {
     const { engine } = plan.voice;
     const directories = { voicesDirectory, temporaryDirectory };
     const clips = await engine.synthesizeClips(plan.utterances, directories);
