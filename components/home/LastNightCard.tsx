@@ -1,10 +1,10 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useClock } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { LastNight } from '@/hooks/useLastNight';
+import { useOpenSession } from '@/hooks/useOpenSession';
+import type { LastNight } from '@/services/history/historyService';
 
 import { PhaseChart } from '../sleep/PhaseChart';
 import { QualityRing } from '../sleep/QualityRing';
@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 
 export function LastNightCard({ session, asleepMinutes, segments }: LastNight): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openSession = useOpenSession();
   const { formatDate, formatDuration } = useFormatter();
   const { today } = useClock();
   return (
@@ -26,7 +26,7 @@ export function LastNightCard({ session, asleepMinutes, segments }: LastNight): 
           : formatDate(session.sleepDate, 'weekdayDayMonthLong')
       }
       titleAccessory={<Icon name="chevron-forward" size={18} color="textMuted" />}
-      onPress={() => router.navigate(`/session/${session.id}`)}
+      onPress={() => openSession(session)}
     >
       <Row gap="lg">
         <QualityRing score={session.qualityScore} size="small" />

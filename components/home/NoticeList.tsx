@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_SESSION_HOURS } from '@/domain/tracking/sessionLifecycle';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHistoryQuery } from '@/hooks/useHistoryQuery';
+import { useOpenSession } from '@/hooks/useOpenSession';
 import { useServices } from '@/hooks/useServices';
 import { APNEA_HISTORY_DAY_COUNT, type NoticeDetail } from '@/services/history/noticeService';
 
@@ -13,7 +13,7 @@ import { Banner } from '../ui/Banner';
 
 export function NoticeList(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openSession = useOpenSession();
   const { formatTime } = useFormatter();
   const { notices } = useServices();
   const query = useHistoryQuery(['notices'], notices.listNotices);
@@ -43,7 +43,7 @@ export function NoticeList(): ReactNode {
       message={buildMessage(notice)}
       action={{
         label: t('home.notices.viewNight'),
-        onPress: () => router.navigate(`/session/${notice.session.id}`),
+        onPress: () => openSession(notice.session),
       }}
       onDismiss={() => dismissal.mutate(notice.type)}
     />

@@ -1,6 +1,7 @@
 import { buildSleepSession } from '@/dev/testing/builders';
 import { trackSnoringNight } from '@/dev/testing/snoringNight';
 import { launchTestApp } from '@/dev/testing/testApp';
+import { FREE_LIMITS } from '@/domain/entitlement/limits';
 
 let app;
 beforeEach(async () => {
@@ -58,4 +59,23 @@ it('keeps the events when old clips are deleted', async () => {
   expect((await app.history.findSessionDetail(session.id)).snoreEvents).toMatchObject([
     { clip: null },
   ]);
+});
+
+describe('findLastNight', () => {
+  beforeEach(() =>
+    app.history.addSession(
+      buildSleepSession({ start: '2025-03-09T23:00Z', end: '2025-03-10T07:00Z' }),
+      [],
+    ),
+  );
+
+  it("finds a night with tomorrow's date, as after travelling west", async () => {
+    expect(await app.history.findLastNight('2025-03-09', FREE_LIMITS)).toMatchObject({
+      session: { sleepDate: '2025-03-10' },
+    });
+  });
+
+  it('returns null for a night older than the free history', async () => {
+    expect(await app.history.findLastNight('2025-03-24', FREE_LIMITS)).toBeNull();
+  });
 });

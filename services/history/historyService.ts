@@ -2,9 +2,11 @@ import type { EpochRepository } from '@/database/epochRepository';
 import type { SessionRepository } from '@/database/sessionRepository';
 import type { SnoreRepository } from '@/database/snoreRepository';
 import { groupSleepDays, isNap, type SleepDay } from '@/domain/analytics/sleepDays';
+import { isDateLocked, type Limits } from '@/domain/entitlement/limits';
 import { computeConsistencyScore } from '@/domain/scores/consistency';
 import { computeQualityScore } from '@/domain/scores/quality';
 import { sumSnoreMinutes } from '@/domain/snoring/snoreEvents';
+import { addDays } from '@/domain/time/localDate';
 import type { HistoryStore } from '@/stores/historyStore';
 import type { Epoch } from '@/types/epoch';
 import type {
@@ -30,6 +32,13 @@ export interface SessionDetail {
   breathingPauses: BreathingPause[];
 }
 
+export interface LastNight {
+  session: EndedSession;
+  /** The total of the session's date. */
+  asleepMinutes: number;
+  segments: PhaseSegment[];
+}
+
 interface Dependencies {
   historyStore: HistoryStore;
   sessionRepository: SessionRepository;
@@ -45,6 +54,8 @@ export interface HistoryService {
   findSession(id: string): Promise<EndedSession | null>;
   findSessionDetail(id: string): Promise<SessionDetail | null>;
   findLatestSleepDay(lastDate: LocalDate): Promise<SleepDay | null>;
+  /** The latest night, unless `limits` lock its date. */
+  findLastNight(today: LocalDate, limits: Limits): Promise<LastNight | null>;
   /** Finished sessions, naps included, oldest first. */
   listSessions(range: DateRange): Promise<EndedSession[]>;
   listSleepDays(range: DateRange): Promise<SleepDay[]>;
@@ -83,6 +94,19 @@ export function createHistoryService(dependencies: Dependencies): HistoryService
     return computeConsistencyScore(days.map((day) => day.bedtimeMinute));
   }
 
+  async function findLatestSleepDay(lastDate: LocalDate): Promise<SleepDay | null> {
+    const sessions = await sessionRepository.listLatestFinished(lastDate, RECENT_SESSION_COUNT);
+    return groupSleepDays(sessions, profile.getProfile()).at(-1) ?? null;
+  }
+
+  async function findLastNight(today: LocalDate, limits: Limits): Promise<LastNight | null> {
+    // After travelling west, the last night's date can be tomorrow's.
+    const day = await findLatestSleepDay(addDays(today, 1));
+    if (day === null || isDateLocked(day.date, today, limits)) return null;
+    const segments = await sessionRepository.listSegments(day.mainSession.id);
+    return { session: day.mainSession, asleepMinutes: day.asleepMinutes, segments };
+  }
+
   return {
     store: historyStore,
     findSession: sessionRepository.findEnded,
@@ -97,10 +121,8 @@ export function createHistoryService(dependencies: Dependencies): HistoryService
         breathingPauses: await snoreRepository.listPauses(id),
       };
     },
-    async findLatestSleepDay(lastDate) {
-      const sessions = await sessionRepository.listLatestFinished(lastDate, RECENT_SESSION_COUNT);
-      return groupSleepDays(sessions, profile.getProfile()).at(-1) ?? null;
-    },
+    findLatestSleepDay,
+    findLastNight,
     listSessions: sessionRepository.listFinished,
     listSleepDays: async (range) =>
       groupSleepDays(await sessionRepository.listFinished(range), profile.getProfile()),
