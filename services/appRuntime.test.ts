@@ -6,6 +6,7 @@ import {
 } from '@/dev/testing/accountServer';
 import { trackSnoringNight } from '@/dev/testing/snoringNight';
 import { createTestPhone } from '@/dev/testing/testPhone';
+import { i18n } from '@/i18n';
 import { FILE_DIRECTORIES } from '@/types/platform/storage';
 
 import { createAppRuntime } from './appRuntime';
@@ -71,6 +72,16 @@ test('a failed start can be retried', async () => {
   await runtime.start();
 
   expect(runtime.store.getState().status).toBe('ready');
+});
+
+test("a failed start leaves the interface in the phone's language", async () => {
+  const platform = createTestPhone().startProcess(0);
+  jest.spyOn(platform.deviceLocale, 'getSettings').mockReturnValue({ languageTags: ['de-DE'] });
+  jest.spyOn(platform.databaseFile, 'open').mockRejectedValue(new Error('Disk full.'));
+
+  await startRuntime(platform);
+
+  expect(i18n.language).toBe('de');
 });
 
 describe('deleteAllData', () => {

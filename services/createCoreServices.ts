@@ -6,7 +6,11 @@ import type { PlatformServices } from '@/types/platform';
 
 import { createApiClient, type ApiClient } from './api/apiClient';
 import { createPreviewPlayer, type PreviewPlayer } from './preview/previewPlayer';
-import { createLocaleService, type LocaleService } from './profile/localeService';
+import {
+  applyDeviceLanguage,
+  createLocaleService,
+  type LocaleService,
+} from './profile/localeService';
 import { createProfileService, type ProfileService } from './profile/profileService';
 
 type Cleanup = () => void | Promise<void>;
@@ -28,13 +32,15 @@ export interface CoreServices {
 }
 
 export async function createCoreServices(platform: PlatformServices): Promise<CoreServices> {
+  // First, so that a storage failure is explained in the phone's language.
+  const deviceLanguage = await applyDeviceLanguage(platform);
   // Removes decrypted clips and exported reports that a killed process left behind.
   await platform.fileStore.clear('temporary');
 
   const database = await openDatabase(platform.databaseFile);
   const connectivityStore = createConnectivityStore();
   const sessionSetupStore = await createSessionSetupStore(platform);
-  const locale = await createLocaleService(platform);
+  const locale = createLocaleService(platform, deviceLanguage);
   const previewPlayer = createPreviewPlayer(platform.audioOutput);
   const profileRepository = createProfileRepository(database);
   const profile = await createProfileService({

@@ -14,8 +14,16 @@ export interface LocaleService {
   dispose(): void;
 }
 
-/** Starts in the phone's language. */
-export async function createLocaleService(dependencies: Dependencies): Promise<LocaleService> {
+export async function applyDeviceLanguage({ deviceLocale }: Dependencies): Promise<Language> {
+  const language = chooseDefaultLanguage(deviceLocale.getSettings().languageTags);
+  await i18n.changeLanguage(language);
+  return language;
+}
+
+export function createLocaleService(
+  dependencies: Dependencies,
+  initialLanguage: Language,
+): LocaleService {
   const { appLifecycle, clock, deviceLocale } = dependencies;
 
   function buildState(language: Language): LocaleState {
@@ -23,9 +31,7 @@ export async function createLocaleService(dependencies: Dependencies): Promise<L
     return { language, formatter };
   }
 
-  const defaultLanguage = chooseDefaultLanguage(deviceLocale.getSettings().languageTags);
-  await i18n.changeLanguage(defaultLanguage);
-  const store = createLocaleStore(buildState(defaultLanguage));
+  const store = createLocaleStore(buildState(initialLanguage));
 
   // The time zone and the 12/24-hour setting can change while the app is in the background.
   const unsubscribe = appLifecycle.subscribe((isInForeground) => {
