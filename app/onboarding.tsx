@@ -7,24 +7,19 @@ import { LanguageList } from '@/components/profile/LanguageList';
 import { ScheduleFields } from '@/components/profile/ScheduleFields';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { HeroImage } from '@/components/ui/HeroImage';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Screen } from '@/components/ui/Screen';
-import { Column } from '@/components/ui/Stack';
+import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Text } from '@/components/ui/Text';
-import { ILLUSTRATIONS } from '@/data/illustrations';
-import { PERMISSION_ICONS } from '@/data/permissionIcons';
 import { ONBOARDING_STEPS, useOnboarding } from '@/hooks/useOnboarding';
 import { useServices } from '@/hooks/useServices';
 
-const STEP_IMAGES = {
-  goal: { source: ILLUSTRATIONS.lake, height: '60%' },
-  schedule: { source: ILLUSTRATIONS.lake, height: '52%' },
-  language: { source: ILLUSTRATIONS.lake, height: '42%', fadeStart: 0.35 },
-  microphone: { source: ILLUSTRATIONS.cabin, height: '60%' },
-  motion: { source: ILLUSTRATIONS.forest, height: '60%' },
-  health: { source: ILLUSTRATIONS.stones, height: '60%' },
-  notifications: { source: ILLUSTRATIONS.sunrise, height: '60%' },
+const STEP_ILLUSTRATIONS = {
+  goal: 'lake',
+  schedule: 'lake',
+  language: 'lake',
+  microphone: 'cabin',
+  motion: 'forest',
+  health: 'stones',
+  notifications: 'sunrise',
 } as const;
 
 export default function OnboardingScreen(): ReactNode {
@@ -54,18 +49,14 @@ export default function OnboardingScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      background={<HeroImage {...STEP_IMAGES[step]} />}
+    <HeroScreen
+      illustration={STEP_ILLUSTRATIONS[step]}
+      overline={stepIndex === 0 ? t('onboarding.welcome') : undefined}
+      title={t(`onboarding.${step}.title`)}
       header={<OnboardingHeader stepIndex={stepIndex} onBack={onboarding.goToPreviousStep} />}
       footer={footer}
     >
-      <Column justify="flex-end" gap="md" style={{ flexGrow: 1 }}>
-        {permission && <IconBadge icon={PERMISSION_ICONS[permission]} tone="primary" />}
-        <Text role="heading" variant="titleLarge">
-          {t(`onboarding.${step}.title`)}
-        </Text>
-        <Text color="textSecondary">{t(`onboarding.${step}.message`, { storeName })}</Text>
-      </Column>
+      <Text color="textSecondary">{t(`onboarding.${step}.message`, { storeName })}</Text>
       {step === 'goal' && (
         <GoalStepper
           goalHours={schedule.goalHours}
@@ -78,6 +69,6 @@ export default function OnboardingScreen(): ReactNode {
           <LanguageList value={onboarding.language} onChange={onboarding.changeLanguage} />
         </Card>
       )}
-    </Screen>
+    </HeroScreen>
   );
 }

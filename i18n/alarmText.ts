@@ -3,7 +3,7 @@ import type { Alarm, AlarmWindow } from '@/types/alarm';
 import { i18n } from '.';
 import type { Formatter } from './formatter';
 
-export function formatAlarmWindow(window: AlarmWindow, formatter: Formatter): string {
+function formatAlarmWindow(window: AlarmWindow, formatter: Formatter): string {
   return formatter.formatTimeRange({ start: window.windowStart, end: window.ringAt });
 }
 

@@ -7,6 +7,8 @@ import type { DateRange, LocalDate, TimeInterval, Timestamp } from '@/types/time
 import { i18n } from '.';
 import { chooseLocale } from './languages';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const MEGABYTE_BYTES = 1_000_000;
 
 const DATE_STYLES = {
@@ -96,8 +98,9 @@ export function createFormatter(
     },
     formatDate,
     formatDateRange({ firstDate, lastDate }, style) {
-      const start = formatDate(firstDate, style);
-      const end = formatDate(lastDate, style);
+      // A range that needs two lines breaks at its dash.
+      const start = formatDate(firstDate, style).replaceAll(' ', NO_BREAK_SPACE);
+      const end = formatDate(lastDate, style).replaceAll(' ', NO_BREAK_SPACE);
       return start === end ? start : t('common.dateRange', { start, end });
     },
     formatDuration(totalMinutes) {

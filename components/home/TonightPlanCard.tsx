@@ -9,7 +9,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
 import { useTonightPlan } from '@/hooks/useTonightPlan';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -24,14 +24,20 @@ export function TonightPlanCard(): ReactNode {
   const { goalHours } = useProfile();
   const { bedtimeMinute } = useTonightPlan();
   const { isAlarmOn, smartWindowMin, wakeTime } = useStore(useServices().sessionSetupStore);
+  const goal = (
+    <Text variant="caption" color="textMuted">
+      {t('home.plan.goal', { duration: formatDuration(goalHours * 60) })}
+    </Text>
+  );
   return (
-    <Card style={{ backgroundColor: colors.cardOnImage }}>
-      <Row gap="md">
+    <Card
+      title={t('setup.title')}
+      titleAccessory={goal}
+      style={{ backgroundColor: colors.cardOnImage }}
+    >
+      <Row gap="sm" align="flex-end">
         <Stat label={t('profile.bedtime')} value={formatMinuteOfDay(bedtimeMinute)} />
-        <Column fill gap="xs">
-          <Text variant="caption" color="textMuted" align="center">
-            {t('home.plan.goal', { duration: formatDuration(goalHours * 60) })}
-          </Text>
+        <Column fill style={{ paddingBottom: spacing.md }}>
           <Svg width="100%" height={2}>
             <Line
               x1={1}

@@ -21,10 +21,9 @@ export function GoalStepper({ goalHours, onChange }: GoalStepperProps): ReactNod
   const { formatDuration } = useFormatter();
   return (
     <Card>
-      <Row gap="sm">
+      <Row gap="xs">
         <IconButton
           icon="remove"
-          size={52}
           label={t('profile.decreaseGoal')}
           isDisabled={goalHours <= MIN_GOAL_HOURS}
           onPress={() => onChange(goalHours - STEP_HOURS)}
@@ -34,7 +33,6 @@ export function GoalStepper({ goalHours, onChange }: GoalStepperProps): ReactNod
         </Column>
         <IconButton
           icon="add"
-          size={52}
           label={t('profile.increaseGoal')}
           isDisabled={goalHours >= MAX_GOAL_HOURS}
           onPress={() => onChange(goalHours + STEP_HOURS)}

@@ -5,6 +5,7 @@ import { findPhaseAt } from '@/domain/scores/hypnogram';
 import { getTimeAtFraction } from '@/domain/time/interval';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { SessionDetail } from '@/services/history/historyService';
+import { spacing } from '@/theme';
 import { EPOCH_MS } from '@/types/epoch';
 
 import { NightTimeline } from './NightTimeline';
@@ -32,17 +33,16 @@ export function HypnogramCard(detail: SessionDetail): ReactNode {
   }
 
   const cursorText = describeCursor();
-  const reading = (
-    <Text
-      variant="caption"
-      color={cursorFraction === null ? 'textMuted' : 'text'}
-      numberOfLines={1}
-    >
-      {cursorText}
-    </Text>
-  );
   return (
-    <Card title={t('sleep.hypnogram.title')} titleAccessory={reading}>
+    <Card title={t('sleep.hypnogram.title')}>
+      <Text
+        variant="caption"
+        color={cursorFraction === null ? 'textMuted' : 'text'}
+        isTabular
+        style={{ marginTop: -spacing.sm }}
+      >
+        {cursorText}
+      </Text>
       <NightTimeline
         detail={detail}
         cursorFraction={cursorFraction}

@@ -6,7 +6,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { EndedSession } from '@/types/sleep';
 
 import { Card } from '../ui/Card';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Stat } from '../ui/Stat';
 
 export function NightFacts({ session }: { session: EndedSession }): ReactNode {
@@ -24,16 +24,18 @@ export function NightFacts({ session }: { session: EndedSession }): ReactNode {
     facts.push({ label: t('sleep.facts.awakenings'), value: formatNumber(awakeningCount) });
   }
   return (
-    <Row wrap gap="md" align="stretch">
-      {facts.map((fact) => (
-        <Card key={fact.label} style={styles.tile}>
-          <Stat {...fact} />
-        </Card>
-      ))}
-    </Row>
+    <Card>
+      <Row wrap gap="md" align="flex-end">
+        {facts.map((fact) => (
+          <Column key={fact.label} style={styles.cell}>
+            <Stat {...fact} />
+          </Column>
+        ))}
+      </Row>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%' },
+  cell: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -47,12 +47,13 @@ export function SnoringCard({ session, segments, snoreEvents }: SessionDetail): 
   }
 
   const formatSnoreMinutes = (minutes: number): string => formatDuration(Math.max(1, minutes));
+  const phaseSummaries = summarizeSnoringByPhase(snoreEvents, segments);
   const recordedEvents = listClipsLoudestFirst(snoreEvents);
   return (
     <Card
       title={t('snoring.titleWithDuration', { duration: formatSnoreMinutes(session.snoreMinutes) })}
     >
-      {summarizeSnoringByPhase(snoreEvents, segments).map(({ phase, minutes, peakDb }) => (
+      {phaseSummaries.map(({ phase, minutes, peakDb }) => (
         <Row key={phase} accessible justify="space-between" gap="sm">
           <PhaseLabel phase={phase} />
           <Text variant="caption">
@@ -63,7 +64,7 @@ export function SnoringCard({ session, segments, snoreEvents }: SessionDetail): 
           </Text>
         </Row>
       ))}
-      {recordedEvents.length > 0 && <Divider />}
+      {phaseSummaries.length > 0 && recordedEvents.length > 0 && <Divider />}
       {recordedEvents.slice(0, FEATURED_CLIP_COUNT).map((event) => (
         <SnoreClipRow key={event.id} event={event} timeZone={session.timeZone} />
       ))}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useFormatter } from '@/hooks/useFormatter';
@@ -30,9 +31,15 @@ export function LiveStats(): ReactNode {
     },
   ];
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" justify="space-between">
       {stats.map(({ label, value }) => (
-        <Column key={label} fill accessible role="group" aria-label={`${label}: ${value}`}>
+        <Column
+          key={label}
+          style={styles.stat}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+        >
           <Text variant="titleSmall" color="dimText" align="center">
             {value}
           </Text>
@@ -44,3 +51,7 @@ export function LiveStats(): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  stat: { minWidth: '30%', flexShrink: 1 },
+});

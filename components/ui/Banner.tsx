@@ -37,7 +37,12 @@ export function Banner({
   const { color, backgroundColor } = TONES[tone];
   return (
     <Row role="alert" align="flex-start" style={[styles.banner, { backgroundColor }]}>
-      <Row fill align="flex-start" gap="md" style={[styles.body, action && styles.bodyWithAction]}>
+      <Row
+        fill
+        align="flex-start"
+        gap="md"
+        style={[styles.body, action && styles.bodyWithAction, onDismiss && styles.dismissibleBody]}
+      >
         <Icon name={icon} color={color} />
         <Column fill align="flex-start">
           {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
@@ -56,6 +61,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radii.medium },
-  body: { paddingVertical: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  body: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+  dismissibleBody: { paddingRight: 0 },
   bodyWithAction: { paddingBottom: 0 },
 });

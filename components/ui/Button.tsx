@@ -18,6 +18,7 @@ const VARIANTS = {
   },
   light: { color: 'textOnLight', style: { backgroundColor: colors.text } },
   outline: { color: 'text', style: { borderColor: colors.borderStrong, borderWidth: 1 } },
+  onImage: { color: 'text', style: { backgroundColor: colors.cardOnImage } },
   plain: { color: 'primaryText', style: {} },
   danger: { color: 'error', style: { backgroundColor: colors.errorSurface } },
 } satisfies Record<string, { color: ColorName; style: ViewStyle }>;

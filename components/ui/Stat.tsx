@@ -12,7 +12,7 @@ interface StatProps {
 
 export function Stat({ label, value, size = 'title', align }: StatProps): ReactNode {
   return (
-    <Column accessible role="group" aria-label={`${label}: ${value}`}>
+    <Column accessible role="group" aria-label={`${label}: ${value}`} style={{ flexShrink: 1 }}>
       <Text variant="caption" color="textMuted" align={align}>
         {label}
       </Text>

@@ -1,7 +1,9 @@
-import { colors, layout, radii, typography } from '@/theme';
+import { colors, layout, radii, spacing, typography } from '@/theme';
 import type { PickerProps } from '@/types/platform/pickers';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+
+const CHARACTER_WIDTH = 0.56 * typography.titleSmall.fontSize;
 
 interface PickerInputProps extends PickerProps<string> {
   size: 'large' | 'compact';
@@ -19,6 +21,8 @@ export function PickerInput({
   onChange,
 }: PickerInputProps): ReactNode {
   const [draft, setDraft] = useState<string | null>(null);
+  // Like the native pickers, the compact size is as wide as its text.
+  const compactWidth = valueText.length * CHARACTER_WIDTH + 2 * spacing.md;
 
   function handleChangeText(text: string): void {
     setDraft(text);
@@ -32,7 +36,7 @@ export function PickerInput({
       selectTextOnFocus
       placeholder={value}
       value={draft ?? valueText}
-      style={[styles.input, styles[size]]}
+      style={[styles.input, styles[size], size === 'compact' && { width: compactWidth }]}
       onChangeText={handleChangeText}
       onBlur={() => setDraft(null)}
     />
@@ -47,5 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.medium,
   },
   large: { ...typography.display, width: 240, height: 64 },
-  compact: { ...typography.titleSmall, width: 124, height: layout.touchTarget },
+  compact: { ...typography.titleSmall, height: layout.touchTarget },
 });
