@@ -10,6 +10,7 @@ import { Figure } from '@/components/ui/Figure';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { TopScrim } from '@/components/ui/TopScrim';
 import { ILLUSTRATIONS } from '@/data/illustrations';
 import { countRemainingSnoozes, SNOOZE_MINUTES } from '@/domain/alarm/smartAlarm';
 import { useClock } from '@/hooks/useClock';
@@ -31,9 +32,13 @@ export default function AlarmScreen(): ReactNode {
       services.tracking.answerAlarm({ action, at: services.platform.clock.getTime() }),
   });
   useHardwareBack(() => true);
-  if (alarm === null) return null;
 
-  const remaining = countRemainingSnoozes(alarm);
+  function describeState(): string {
+    if (alarm === null) return t('alarm.savingNight');
+    return t(alarm.triggerPhase ? `alarm.triggers.${alarm.triggerPhase}` : 'alarm.timeToWake');
+  }
+
+  const remaining = alarm ? countRemainingSnoozes(alarm) : 0;
   const footer = (
     <>
       {remaining > 0 && (
@@ -46,6 +51,7 @@ export default function AlarmScreen(): ReactNode {
       <Button
         variant={remaining > 0 ? 'outline' : 'light'}
         label={t('alarm.dismiss')}
+        isBusy={alarm === null}
         onPress={() => answer.mutate('dismiss')}
       />
     </>
@@ -53,7 +59,10 @@ export default function AlarmScreen(): ReactNode {
   return (
     <Screen
       background={
-        <Image aria-hidden source={ILLUSTRATIONS.sunrise} style={StyleSheet.absoluteFill} />
+        <>
+          <Image aria-hidden source={ILLUSTRATIONS.sunrise} style={StyleSheet.absoluteFill} />
+          <TopScrim height="50%" />
+        </>
       }
       footer={footer}
     >
@@ -62,9 +71,7 @@ export default function AlarmScreen(): ReactNode {
           {greeting}
         </Text>
         <Figure variant="clock" unitColor="text" text={formatTime(now)} />
-        <Text align="center">
-          {t(alarm.triggerPhase ? `alarm.triggers.${alarm.triggerPhase}` : 'alarm.timeToWake')}
-        </Text>
+        <Text align="center">{describeState()}</Text>
       </Column>
     </Screen>
   );
@@ -72,5 +79,5 @@ export default function AlarmScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   // Keeps the text over the dark upper part of the illustration.
-  sky: { flexGrow: 0.26 },
+  sky: { flexGrow: 0.2 },
 });

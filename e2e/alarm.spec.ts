@@ -51,6 +51,29 @@ test('Dismiss opens the Morning Check-in, whose answers appear in Session Detail
   await expect(page.getByRole('button', { name: 'Good Caffeine' })).toBeVisible();
 });
 
+test('stays on the Alarm screen while the dismissed night is scored', async ({ page, phone }) => {
+  await startNight(page, phone);
+  await phone.advanceTo('07:00');
+  await page.evaluate(() => {
+    devControls.getServices().finalizer.finalizeSession = () => new Promise(() => {});
+  });
+
+  await phone.pressButton('Dismiss');
+
+  await expect(page.getByText('Saving your night…')).toBeVisible();
+});
+
+test('rings over an open sheet after an interrupted session', async ({ page, phone }) => {
+  await startNight(page, phone);
+  await phone.launch('/setup');
+  await page.getByText('Alarm sound').click();
+
+  await phone.advanceTo('07:00');
+  await phone.pressButton('Snooze 9 min · 3 left');
+
+  await expect(page.getByText('Your alarm is still set for 07:09.')).toBeVisible();
+});
+
 test('a relaunch while ringing returns to the Alarm screen', async ({ page, phone }) => {
   await startNight(page, phone);
   await phone.advanceTo('07:00');

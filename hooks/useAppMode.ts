@@ -9,7 +9,8 @@ export function useAppMode(): 'onboarding' | 'browsing' | 'tracking' | 'ringing'
   const hasProfile = useStore(profile.store, (state) => state.profile !== null);
   const isRinging = useStore(alarm.store, isAlarmRinging);
   const isTracking = useStore(tracking.store, (state) => state.session !== null);
+  const isDismissingAlarm = useStore(tracking.store, (state) => state.isDismissingAlarm);
   if (!hasProfile) return 'onboarding';
-  if (isRinging) return 'ringing';
+  if (isRinging || isDismissingAlarm) return 'ringing';
   return isTracking ? 'tracking' : 'browsing';
 }

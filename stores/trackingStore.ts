@@ -8,6 +8,8 @@ export interface TrackingState extends LiveSleepState {
   session: SleepSession | null;
   epochCount: number;
   snoreEventCount: number;
+  /** True from Dismiss until the session is scored, which keeps the Alarm screen open. */
+  isDismissingAlarm: boolean;
   /** The session that just ended, until its Morning Check-in opens. */
   checkInSessionId: string | null;
 }
@@ -21,6 +23,7 @@ export function createTrackingStore(): TrackingStore {
     asleepSince: null,
     epochCount: 0,
     snoreEventCount: 0,
+    isDismissingAlarm: false,
     checkInSessionId: null,
   }));
 }

@@ -1,5 +1,6 @@
 import type { Alarm, AlarmWindow } from '@/types/alarm';
 import type { Phase } from '@/types/epoch';
+import type { AlarmActionEvent } from '@/types/platform/alarm';
 import type { SessionSetup } from '@/types/sessionSetup';
 import type { Timestamp } from '@/types/time';
 
@@ -18,8 +19,9 @@ export function planAlarmWindow(
   timeZone: string,
 ): AlarmWindow {
   const ringAt = findNextOccurrence(setup.wakeTime, sessionStart, timeZone);
-  const halfSessionMinutes = Math.floor((ringAt - sessionStart) / 2 / MINUTE_MS);
-  const windowMinutes = Math.min(setup.smartWindowMin, halfSessionMinutes);
+  // Rounded up, so that the seconds of `sessionStart` do not change the window that was shown.
+  const sessionMinutes = Math.ceil((ringAt - sessionStart) / MINUTE_MS);
+  const windowMinutes = Math.min(setup.smartWindowMin, Math.floor(sessionMinutes / 2));
   return { windowStart: ringAt - windowMinutes * MINUTE_MS, ringAt };
 }
 
@@ -41,12 +43,13 @@ export function snoozeAlarm(alarm: Alarm, time: Timestamp): Alarm {
   };
 }
 
-/** The alarm's state at `time`. Returns `alarm` itself when nothing changes. */
-export function advanceAlarm(alarm: Alarm, time: Timestamp, phase: Phase | null): Alarm {
+/** The alarm's state at `time`: `alarm` itself when nothing changes, and null once it expires. */
+export function advanceAlarm(alarm: Alarm, time: Timestamp, phase: Phase | null): Alarm | null {
   if (alarm.ringingSince !== null) {
     const isUnanswered = time - alarm.ringingSince >= UNANSWERED_TIMEOUT_MS;
     return isUnanswered ? snoozeAlarm(alarm, time) : alarm;
   }
+  if (hasAlarmExpired(alarm, time)) return null;
   if (time >= alarm.ringAt) return { ...alarm, ringingSince: time };
   if (time >= alarm.windowStart && (phase === 'light' || phase === 'awake')) {
     return { ...alarm, ringingSince: time, triggerPhase: phase };
@@ -57,4 +60,11 @@ export function advanceAlarm(alarm: Alarm, time: Timestamp, phase: Phase | null)
 /** True for an alarm that passed hours ago, for example while the phone was off. */
 export function hasAlarmExpired(alarm: Alarm, time: Timestamp): boolean {
   return time - alarm.ringAt > ALARM_EXPIRY_MS;
+}
+
+/** True for a duplicate Snooze, and for any press that answered an earlier night's alarm. */
+export function isActionStale(alarm: Alarm, { action, at }: AlarmActionEvent): boolean {
+  // Dismiss also ends a snooze, which an automatic snooze or another device may just have begun.
+  const isDismissingSnooze = action === 'dismiss' && alarm.snoozeCount > 0;
+  return at < (isDismissingSnooze ? alarm.ringAt - ALARM_EXPIRY_MS : alarm.windowStart);
 }

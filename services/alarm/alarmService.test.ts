@@ -54,6 +54,12 @@ describe('ringing', () => {
     expect(await waitForRing(app)).toBe('14:15');
   });
 
+  it('opens the window that Session Setup showed, whatever the seconds at Start', async () => {
+    const app = await startNightIn('light', { time: '2025-03-11T06:00:20Z' });
+
+    expect(await waitForRing(app)).toBe('06:30');
+  });
+
   it('rings with the chosen tone', async () => {
     const app = await startNightIn('light', { toneId: 'harp' });
 
@@ -88,6 +94,25 @@ describe('Dismiss', () => {
       session: null,
       checkInSessionId: sessionId,
     });
+  });
+
+  it('that arrives just after an automatic snooze leaves nothing to ring', async () => {
+    const app = await startNightIn('deep');
+    await app.advanceTo('07:05');
+
+    await app.tracking.answerAlarm({ action: 'dismiss', at: Date.parse('2025-03-11T07:04:59Z') });
+
+    expect(await waitForRing(app)).toBeNull();
+  });
+
+  it('asks for no Morning Check-in when the interrupted session was deleted', async () => {
+    const app = await (await startNightIn('deep')).relaunch();
+    await app.history.deleteSession(app.alarm.store.getState().alarm.sessionId);
+    await waitForRing(app);
+
+    await answerAlarm(app, 'dismiss');
+
+    expect(app.tracking.store.getState().checkInSessionId).toBeNull();
   });
 
   it("from an earlier night's notification is ignored", async () => {
@@ -166,6 +191,14 @@ describe('after the process is killed', () => {
     await app.platform.clock.advance(10 * SECOND_MS);
 
     expect(isAlarmRinging(app.alarm.store.getState())).toBe(true);
+  });
+
+  it('is dropped when the new process was suspended until the afternoon', async () => {
+    const app = await (await startNightIn('deep')).relaunch();
+
+    await app.platform.clock.jumpTo(Date.parse('2025-03-11T15:00Z'));
+
+    expect(app.alarm.store.getState().alarm).toBeNull();
   });
 
   it('is dropped when the phone was off until the afternoon', async () => {

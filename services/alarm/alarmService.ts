@@ -28,7 +28,7 @@ export interface AlarmService {
   setAlarm(alarm: Pick<Alarm, 'sessionId' | 'toneId' | 'windowStart' | 'ringAt'>): Promise<void>;
   cancelAlarm(): Promise<void>;
   snoozeAlarm(pressedAt: Timestamp): Promise<void>;
-  /** Rings or snoozes the alarm if the time and the live `phase` call for it. */
+  /** Rings, snoozes or drops the alarm if the time and the live `phase` call for it. */
   checkAlarm(phase: Phase | null): Promise<void>;
   /** Takes over the alarm that an earlier process scheduled. */
   restoreAlarm(): Promise<void>;
@@ -62,7 +62,7 @@ export function createAlarmService(dependencies: Dependencies): AlarmService {
     await enqueue(() => Promise.all([updateAlarmClock(alarm), alarmRepository.replace(alarm)]));
   }
 
-  async function applyTransition(transition: (alarm: Alarm) => Alarm): Promise<void> {
+  async function applyTransition(transition: (alarm: Alarm) => Alarm | null): Promise<void> {
     const { alarm } = alarmStore.getState();
     const nextAlarm = alarm && transition(alarm);
     if (nextAlarm !== alarm) await replaceAlarm(nextAlarm);

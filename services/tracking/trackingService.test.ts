@@ -131,3 +131,44 @@ it('closes the microphone when the session stops', async () => {
 
   expect(app.platform.microphone.isOpen()).toBe(false);
 });
+
+describe('when the ended session cannot be written', () => {
+  const allowWrites = (app) => app.database.query('DROP TRIGGER rejectUpdate');
+
+  async function startUnwritableNight(setup) {
+    const app = await launchTestApp();
+    const sessionId = await app.startNight(setup);
+    await app.advanceTo('23:30');
+    await app.database.query(
+      "CREATE TRIGGER rejectUpdate BEFORE UPDATE ON sessions BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+    );
+    return { app, sessionId };
+  }
+
+  it('still restores the alarm at launch', async () => {
+    const { app } = await startUnwritableNight();
+
+    const { alarm } = await app.relaunch();
+
+    expect(alarm.store.getState().alarm.ringAt).toBe(Date.parse('2025-03-11T07:00Z'));
+  });
+
+  it('recovers the interrupted session at the next Start', async () => {
+    const { app, sessionId } = await startUnwritableNight();
+    const relaunchedApp = await app.relaunch();
+    await allowWrites(relaunchedApp);
+
+    await relaunchedApp.startNight();
+
+    expect(await relaunchedApp.history.findSession(sessionId)).toMatchObject({ inBedMinutes: 30 });
+  });
+
+  it('attempts the 16-hour stop once', async () => {
+    const { app } = await startUnwritableNight(NO_ALARM);
+    await app.platform.clock.jumpTo(Date.parse('2025-03-11T14:59Z'));
+
+    await app.advanceTo('15:01');
+
+    expect(app.platform.loggedErrors).toHaveLength(1);
+  });
+});

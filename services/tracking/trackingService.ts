@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { SessionRepository } from '@/database/sessionRepository';
-import { planAlarmWindow } from '@/domain/alarm/smartAlarm';
+import { isActionStale, planAlarmWindow } from '@/domain/alarm/smartAlarm';
 import { createSession, getLatestEnd } from '@/domain/tracking/sessionLifecycle';
 import type { TrackingStore } from '@/stores/trackingStore';
 import type { PlatformServices } from '@/types/platform';
@@ -44,6 +44,8 @@ export async function createTrackingService(dependencies: Dependencies): Promise
 
   async function startSession(setup: SessionSetup): Promise<void> {
     if (trackingStore.getState().session) return;
+    // Retries a recovery that failed at launch: the database allows one recording session.
+    await finalizer.finalizeInterruptedSession();
     const isMicrophoneGranted = (await permissions.getStatus('microphone')) === 'granted';
     const start = clock.getTime();
     const timeZone = clock.getTimeZone();
@@ -62,8 +64,7 @@ export async function createTrackingService(dependencies: Dependencies): Promise
       else await alarm.cancelAlarm();
       recording = await recorder.startRecording(session, handleTick);
     } catch (error) {
-      await sessionRepository.delete(session.id);
-      await alarm.cancelAlarm();
+      await Promise.all([sessionRepository.delete(session.id), alarm.cancelAlarm()]);
       throw error;
     }
     trackingStore.setState({ ...trackingStore.getInitialState(), session });
@@ -80,7 +81,9 @@ export async function createTrackingService(dependencies: Dependencies): Promise
 
   async function endNight(sessionId: string): Promise<void> {
     await Promise.all([alarm.cancelAlarm(), endRecording()]);
-    trackingStore.setState({ checkInSessionId: sessionId });
+    // An alarm outlives an interrupted session, which the user may have deleted since.
+    const session = await sessionRepository.findEnded(sessionId);
+    if (session) trackingStore.setState({ checkInSessionId: sessionId });
   }
 
   async function stopSession(): Promise<void> {
@@ -88,25 +91,33 @@ export async function createTrackingService(dependencies: Dependencies): Promise
     if (session) await endNight(session.id);
   }
 
-  async function answerAlarm({ action, at }: AlarmActionEvent): Promise<void> {
+  async function dismissAlarm(sessionId: string): Promise<void> {
+    trackingStore.setState({ isDismissingAlarm: true });
+    await endNight(sessionId).finally(() => trackingStore.setState({ isDismissingAlarm: false }));
+  }
+
+  async function answerAlarm(event: AlarmActionEvent): Promise<void> {
     const currentAlarm = alarm.store.getState().alarm;
-    // A press from before the window opened answered an earlier ring: it is late or a duplicate.
-    if (currentAlarm === null || at < currentAlarm.windowStart) return;
-    if (action === 'snooze') await alarm.snoozeAlarm(at);
-    else await endNight(currentAlarm.sessionId);
+    if (currentAlarm === null || isActionStale(currentAlarm, event)) return;
+    if (event.action === 'snooze') await alarm.snoozeAlarm(event.at);
+    else await dismissAlarm(currentAlarm.sessionId);
   }
 
   async function handleTick(): Promise<void> {
     const { session, phase } = trackingStore.getState();
     try {
       await alarm.checkAlarm(phase);
-      if (session && clock.getTime() >= getLatestEnd(session)) await enqueue(endRecording);
+      const isOverdue = session !== null && clock.getTime() >= getLatestEnd(session);
+      // `recording` is null after a failed attempt, which must not repeat every second.
+      if (isOverdue && recording) await enqueue(endRecording);
     } catch (error) {
       logger.logError('Checking the alarm and the session length failed.', error);
     }
   }
 
-  await finalizer.finalizeInterruptedSession();
+  await finalizer
+    .finalizeInterruptedSession()
+    .catch((error) => logger.logError('Finalizing the interrupted session failed.', error));
   await alarm
     .restoreAlarm()
     .catch((error) => logger.logError('Restoring the alarm failed.', error));
