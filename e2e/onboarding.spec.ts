@@ -46,3 +46,16 @@ test('requests only the permissions that the user allows', async ({ page, phone 
     notifications: 'granted',
   });
 });
+
+for (const [path, buttonName] of [
+  ['/legal/privacy', 'Back'],
+  ['/legal/unknown', 'Go to Home'],
+]) {
+  test(`a link to ${path} on a new install leads back to Onboarding`, async ({ page, phone }) => {
+    await phone.launch(path);
+
+    await phone.pressButton(buttonName);
+
+    await expect(page.getByText('Welcome to Moonwake')).toBeVisible();
+  });
+}

@@ -1,11 +1,14 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** `onBack` returns true to keep Android's back button from leaving the screen. */
+/** `onBack` returns true to keep Android's back button from leaving the focused screen. */
 export function useHardwareBack(onBack: () => boolean): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', onBack);
-    return () => subscription.remove();
-  }, [onBack]);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', onBack);
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 }

@@ -24,7 +24,6 @@ const PUSHED_ROUTES = [
   'search',
   'session-sound',
   'settings',
-  '+not-found',
 ];
 const MODAL_ROUTES = ['mixer', 'paywall', 'player/[id]', 'setup', 'sign-in'];
 
@@ -56,6 +55,7 @@ export function RootNavigator(): ReactNode {
         {/* Health Connect links to the privacy page, also before Onboarding. */}
         <Stack.Protected guard={mode === 'browsing' || mode === 'onboarding'}>
           <Stack.Screen name="legal/[page]" />
+          <Stack.Screen name="+not-found" />
         </Stack.Protected>
       </Stack>
     </ThemeProvider>
