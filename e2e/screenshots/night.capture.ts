@@ -38,6 +38,9 @@ test('a night', async ({ page, phone, t, capture }) => {
   await phone.setConditions({ roomSound: 'quiet' });
   await phone.runNightToAlarm();
   await capture('alarm');
+  await phone.pressButton(t('alarm.snoozeWithCount', { minutes: 9, remaining: 3 }));
+  await capture('tracking-snoozed');
+  await phone.runNightToAlarm();
   await phone.pressButton(t('alarm.dismiss'));
   await page.getByRole('radio').nth(3).click();
   await page.getByRole('checkbox').first().click();
@@ -51,7 +54,7 @@ test('a night', async ({ page, phone, t, capture }) => {
   await capture('session-clips');
 });
 
-test('a troubled night', async ({ page, phone, t, capture }) => {
+test('an interrupted night with warnings', async ({ page, phone, t, capture }) => {
   await phone.launchOnboarded();
   await phone.setPermission('microphone', 'denied');
   await phone.setConditions({
@@ -72,7 +75,7 @@ test('a troubled night', async ({ page, phone, t, capture }) => {
   await capture('session-delete');
 });
 
-test('dead ends', async ({ phone, t, capture }) => {
+test('unavailable sessions and routes', async ({ phone, t, capture }) => {
   await phone.launchOnboarded();
   await phone.pressButton(t('home.plan.start'));
   await phone.pressButton(t('setup.start'));
@@ -82,4 +85,51 @@ test('dead ends', async ({ phone, t, capture }) => {
   await capture('session-missing');
   await phone.launch('/unknown');
   await capture('not-found');
+});
+
+test('a night with gaps and an elevated apnea risk', async ({ page, phone, t, capture }) => {
+  await phone.launchOnboarded();
+  await phone.pressButton(t('home.plan.start'));
+  await phone.pressButton(t('setup.start'));
+  await page.getByText(t('tracking.holdToStop')).waitFor();
+  for (const [conditions, until] of [
+    [{ roomSound: 'quiet' }, '00:00'],
+    [{ roomSound: 'snoringWithPauses' }, '00:30'],
+    [{ roomSound: 'quiet', motion: 'noSamples' }, '01:10'],
+    [{ motion: 'mattress' }, '02:30'],
+  ]) {
+    await phone.setConditions(conditions);
+    await phone.advanceTo(until);
+  }
+  await phone.holdButton(t('tracking.holdToStop'));
+  await phone.pressButton(t('checkIn.skip'));
+  await capture('session-gaps-apnea', { height: 1500 });
+  await phone.pressButton(t('common.back'));
+  await capture('home-apnea');
+});
+
+test('loading and failures', async ({ page, phone, t, capture }) => {
+  await phone.launchOnboarded();
+  await phone.loadSampleHistory(1);
+  const pendingLoad = await page.evaluateHandle(() => {
+    const load = Promise.withResolvers();
+    devControls.getServices().history.findSessionDetail = () => load.promise;
+    return load;
+  });
+  await page.getByText(t('home.lastNight')).click();
+  await capture('session-loading');
+  await pendingLoad.evaluate((load) => load.reject(new Error('disk I/O error')));
+  await capture('session-load-error');
+
+  // An unparsable wakeTime makes Home throw while it renders.
+  await page.evaluate(() =>
+    devControls.getServices().sessionSetupStore.setState({ wakeTime: null }),
+  );
+  await page.getByText(t('common.failure.screen')).waitFor();
+  await capture('error-boundary');
+
+  // The browser's SQLite runs in a worker.
+  await page.addInitScript(() => delete globalThis.Worker);
+  await phone.launch();
+  await capture('startup-failure');
 });
