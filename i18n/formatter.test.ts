@@ -27,3 +27,9 @@ it.each([
 ])('formats %d minutes as %s', (minutes, expected) => {
   expect(buildFormatter('en-GB').formatDuration(minutes)).toBe(expected);
 });
+
+it('allows a line break in a date range only at its dash', () => {
+  const range = { firstDate: '2025-01-10', lastDate: '2025-01-11' };
+
+  expect(buildFormatter('en-GB').formatDateRange(range, 'weekdayDayMonth').split(' ')).toHaveLength(3);
+});
