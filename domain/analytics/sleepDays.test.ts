@@ -22,6 +22,27 @@ describe('groupSleepDays', () => {
     ]);
   });
 
+  it.each([
+    ['a long afternoon sleep', '2025-03-10T13:00Z', '2025-03-10T16:30Z'],
+    ['a session that ends before the next midnight', '2025-03-10T22:30Z', '2025-03-10T23:45Z'],
+  ])('does not take the wake time from %s', (_, start, end) => {
+    const sessions = [buildSleepSession(), buildSleepSession({ start, end })];
+
+    expect(groupSleepDays(sessions, SCHEDULE)).toMatchObject([{ wakeMinute: 7 * 60 }]);
+  });
+
+  it('keeps a night complete when the next evening’s session is interrupted', () => {
+    const eveningSession = buildSleepSession({
+      start: '2025-03-10T22:30Z',
+      end: '2025-03-10T23:45Z',
+      isInterrupted: true,
+    });
+
+    expect(groupSleepDays([buildSleepSession(), eveningSession], SCHEDULE)).toMatchObject([
+      { isComplete: true },
+    ]);
+  });
+
   it('leaves out aborted sessions', () => {
     const session = buildSleepSession({ start: '2025-03-09T23:00Z', end: '2025-03-09T23:10Z' });
 

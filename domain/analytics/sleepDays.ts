@@ -10,12 +10,16 @@ import { getMinuteOfDay } from '../time/zonedTime';
 
 const MAX_NAP_MINUTES = 180;
 const MAX_GAP_MINUTES = 60;
+/** The longest time out of bed between two sessions of one night. */
+const MAX_SPLIT_MINUTES = 240;
 
 /** A date that has a main sleep, with all of its finished sessions. */
 export interface SleepDay {
   date: LocalDate;
   /** Oldest first, naps included. */
   sessions: EndedSession[];
+  /** `mainSession` and the sessions that adjoin it in a split night, oldest first. */
+  nightSessions: EndedSession[];
   /** The longest session that is not a nap. */
   mainSession: EndedSession;
   /** The sum over `sessions`. */
@@ -37,10 +41,24 @@ export function isNap(session: EndedSession, schedule: SleepSchedule): boolean {
   return getMinutesUntil(wakeMinute, startMinute) + durationMinutes <= daytimeMinutes;
 }
 
-function buildSleepDay(sessions: EndedSession[], schedule: SleepSchedule): SleepDay | null {
-  const nightSessions = sessions.filter((session) => !isNap(session, schedule));
-  if (nightSessions.length === 0) return null;
+function selectNightSessions(sessions: EndedSession[], mainSession: EndedSession): EndedSession[] {
+  const adjoinsNext = (index: number): boolean =>
+    getDurationMinutes({ start: sessions[index].end, end: sessions[index + 1].start }) <=
+    MAX_SPLIT_MINUTES;
 
+  let firstIndex = sessions.indexOf(mainSession);
+  let lastIndex = firstIndex;
+  while (firstIndex > 0 && adjoinsNext(firstIndex - 1)) firstIndex -= 1;
+  while (lastIndex < sessions.length - 1 && adjoinsNext(lastIndex)) lastIndex += 1;
+  return sessions.slice(firstIndex, lastIndex + 1);
+}
+
+function buildSleepDay(sessions: EndedSession[], schedule: SleepSchedule): SleepDay | null {
+  const candidates = sessions.filter((session) => !isNap(session, schedule));
+  if (candidates.length === 0) return null;
+
+  const [mainSession] = [...candidates].sort((a, b) => b.inBedMinutes - a.inBedMinutes);
+  const nightSessions = selectNightSessions(candidates, mainSession);
   const firstSession = nightSessions[0];
   const lastSession = nightSessions[nightSessions.length - 1];
   const gapMinutes = sum(nightSessions.map((session) => session.gapMinutes));
@@ -48,7 +66,8 @@ function buildSleepDay(sessions: EndedSession[], schedule: SleepSchedule): Sleep
   return {
     date: firstSession.sleepDate,
     sessions,
-    mainSession: [...nightSessions].sort((a, b) => b.inBedMinutes - a.inBedMinutes)[0],
+    nightSessions,
+    mainSession,
     asleepMinutes: sum(sessions.map((session) => session.asleepMinutes)),
     bedtimeMinute: getMinuteOfDay(firstSession.start, firstSession.timeZone),
     wakeMinute: getMinuteOfDay(lastSession.end, lastSession.timeZone),

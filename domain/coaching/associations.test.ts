@@ -51,3 +51,13 @@ it('does not count manual nights as nights without a sound', () => {
     compareGroups(repeatNight(4, { source: 'manual' }), repeatNight(4, { soundTitle: 'Rain' })),
   ).toEqual([]);
 });
+
+it('counts an imported night as untagged only after a check-in', () => {
+  expect(
+    compareGroups(
+      repeatNight(9, { source: 'healthStore' }),
+      repeatNight(4, { source: 'healthStore', mood: 3 }),
+      repeatNight(4, CAFFEINE_NIGHT),
+    ),
+  ).toMatchObject([{ withoutFactor: { nightCount: 4 } }]);
+});

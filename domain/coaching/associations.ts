@@ -51,11 +51,15 @@ function classifyDifference(minutes: number): Association['direction'] {
   return minutes > 0 ? 'longer' : 'shorter';
 }
 
+/** Whether the absence of `factor` from `night` was recorded, rather than unknown. */
+function isFactorKnown({ mainSession, sessions }: SleepDay, factor: Factor): boolean {
+  if (factor.type === 'lateBedtime' || mainSession.source === 'tracked') return true;
+  const hasCheckIn = sessions.some(({ mood, tags }) => mood !== null || tags.length > 0);
+  return factor.type === 'tag' && hasCheckIn;
+}
+
 function compareNights(allNights: SleepDay[], factor: Factor): Association | null {
-  // Only a tracked night records whether a sound played.
-  const nights = allNights.filter(
-    (night) => factor.type !== 'sound' || night.mainSession.source === 'tracked',
-  );
+  const nights = allNights.filter((night) => isFactorKnown(night, factor));
   const withFactor = summarizeGroup(nights.filter((night) => hasFactor(night, factor)));
   const withoutFactor = summarizeGroup(nights.filter((night) => !hasFactor(night, factor)));
   if (withFactor === null || withoutFactor === null) return null;

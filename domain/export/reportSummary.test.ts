@@ -34,3 +34,22 @@ test('the pause rate pools the usable audio of assessed nights', () => {
     nightCounts: { low: 1, moderate: 0, elevated: 1 },
   });
 });
+
+test('a split night counts once, at its higher risk level', () => {
+  const sessions = [
+    buildNight(1, {
+      end: '2025-03-01T03:30Z',
+      apneaRisk: 'low',
+      breathingPauseCount: 1,
+      usableAudioMinutes: 210,
+    }),
+    buildNight(1, {
+      start: '2025-03-01T04:00Z',
+      apneaRisk: 'elevated',
+      breathingPauseCount: 20,
+      usableAudioMinutes: 240,
+    }),
+  ];
+
+  expect(summarizePauses(sessions).nightCounts).toEqual({ low: 0, moderate: 0, elevated: 1 });
+});

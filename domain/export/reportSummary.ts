@@ -1,6 +1,7 @@
 import { mean, sum } from 'simple-statistics';
 
 import type { ApneaRisk, EndedSession, PhaseMinutes } from '@/types/sleep';
+import type { LocalDate } from '@/types/time';
 
 import {
   aggregatePhaseMinutes,
@@ -60,8 +61,13 @@ export function summarizePauses(sessions: EndedSession[]): PauseSummary | null {
     .sort((a, b) => computePausesPerHour(b) - computePausesPerHour(a));
   if (assessedSessions.length === 0) return null;
 
+  // A split night counts once, at the level of its highest rate.
+  const risksByDate = new Map<LocalDate, ApneaRisk>();
+  for (const { sleepDate, apneaRisk } of assessedSessions) {
+    if (!risksByDate.has(sleepDate)) risksByDate.set(sleepDate, apneaRisk);
+  }
   const countNights = (risk: ApneaRisk): number =>
-    assessedSessions.filter((session) => session.apneaRisk === risk).length;
+    [...risksByDate.values()].filter((nightRisk) => nightRisk === risk).length;
   return {
     pausesPerHour: computePausesPerHour({
       breathingPauseCount: sum(assessedSessions.map((session) => session.breathingPauseCount)),

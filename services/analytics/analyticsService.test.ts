@@ -77,10 +77,13 @@ describe('locked history', () => {
     expect(JSON.stringify(period)).not.toContain('"asleepMinutes":300');
   });
 
-  it('does not contribute to the debt of unlocked dates', async () => {
-    const { report } = await loadPeriod(NIGHTS);
+  it('does not make a constant debt appear to grow', async () => {
+    const { report } = await loadPeriod(repeatNight(30, { asleepMinutes: 470 }));
 
-    expect(report.metrics.debt).toMatchObject({ series: [0, 0, 0, 0, 0, 0, 0], change: 0 });
+    expect(report.metrics.debt).toMatchObject({
+      series: [140, 140, 140, 140, 140, 140, 140],
+      change: 0,
+    });
   });
 
   it('has no report and ends paging', async () => {

@@ -6,7 +6,7 @@ import {
   type Metrics,
 } from '@/domain/analytics/metrics';
 import { addPeriods, getPeriodRange, type PeriodUnit } from '@/domain/analytics/periods';
-import { groupSleepDays, isNap, type SleepDay } from '@/domain/analytics/sleepDays';
+import { groupSleepDays, type SleepDay } from '@/domain/analytics/sleepDays';
 import { isDateLocked, type Limits } from '@/domain/entitlement/limits';
 import { DEBT_DAY_COUNT } from '@/domain/scores/sleepDebt';
 import { listClipsLoudestFirst } from '@/domain/snoring/snoreEvents';
@@ -69,7 +69,10 @@ interface Dependencies {
   profile: ProfileService;
 }
 
-/** Locked dates are absent from every result, and from its averages, debt and comparisons. */
+/**
+ * Locked dates are absent from every result, average and comparison. The debt of an unlocked date
+ * still covers its full 14 days, because a truncated window would make any debt appear to grow.
+ */
 export interface AnalyticsService {
   loadPeriod(selection: PeriodSelection, access: HistoryAccess): Promise<Period>;
   listUnlockedDays(range: DateRange, access: HistoryAccess): Promise<SleepDay[]>;
@@ -89,8 +92,7 @@ function selectLoudestClips(events: SnoreEvent[], sessions: EndedSession[]): Ses
 }
 
 export function createAnalyticsService({ history, profile }: Dependencies): AnalyticsService {
-  async function listNightSegments({ sessions }: SleepDay): Promise<PhaseSegment[]> {
-    const nightSessions = sessions.filter((session) => !isNap(session, profile.getProfile()));
+  async function listNightSegments({ nightSessions }: SleepDay): Promise<PhaseSegment[]> {
     return (await Promise.all(nightSessions.map(({ id }) => history.listSegments(id)))).flat();
   }
 
@@ -103,15 +105,14 @@ export function createAnalyticsService({ history, profile }: Dependencies): Anal
     if (dates.length === 0) return null;
     const range = { firstDate: dates[0], lastDate };
     const previousRange = getPeriodRange(unit, addPeriods(lastDate, unit, -1));
-    const debtRange = getTrailingRange(previousRange.firstDate, DEBT_DAY_COUNT);
-    const [firstDate] = listUnlockedDates({ ...debtRange, lastDate }, access);
+    const { firstDate } = getTrailingRange(previousRange.firstDate, DEBT_DAY_COUNT);
     const storedSessions = await history.listSessions({ firstDate, lastDate });
     const snoreEvents = await history.listSnoreEvents(range);
 
     const schedule = profile.getProfile();
     const debtDays = groupSleepDays(storedSessions, schedule);
     const entries = buildDateEntries(dates, debtDays);
-    const previousEntries = buildDateEntries(listDates(previousRange), debtDays);
+    const previousEntries = buildDateEntries(listUnlockedDates(previousRange, access), debtDays);
     const days = entries.flatMap(({ day }) => day ?? []);
     const sessions = storedSessions.filter(({ sleepDate }) => isDateInRange(sleepDate, range));
     const hasHypnogram = unit === 'day' && days.length > 0;
