@@ -7,6 +7,7 @@ import {
   submitEmail,
 } from './support/account';
 import { API_URL } from './support/addresses';
+import { doubleTapButton } from './support/doubleTapButton';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ phone }) => {
@@ -63,6 +64,17 @@ test.describe('sign-in', () => {
     await getCodeField(page).fill(await readSignInCode(email));
 
     await expect(page.getByText('Signed in')).toBeVisible();
+  });
+
+  test('a double tap requests one code', async ({ page }) => {
+    const requestUrls = [];
+    page.on('request', (request) => requestUrls.push(request.url()));
+    await page.getByRole('textbox', { name: 'Email' }).fill(createEmailAddress());
+
+    await doubleTapButton(page, 'Send code');
+
+    await getCodeField(page).waitFor();
+    expect(requestUrls.filter((url) => url.endsWith('/auth/code'))).toHaveLength(1);
   });
 
   test('explains an expired code', async ({ page }) => {

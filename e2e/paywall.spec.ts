@@ -7,6 +7,7 @@ import {
   stubApiError,
 } from './support/account';
 import { API_URL } from './support/addresses';
+import { doubleTapButton } from './support/doubleTapButton';
 import { expect, test } from './support/fixtures';
 import { PREMIUM_STORY, waitUntilPlaying } from './support/library';
 
@@ -157,6 +158,37 @@ test.describe('while signed in', () => {
       await expect(page.getByRole('button', { name: 'Start free trial' })).toBeEnabled();
     });
   }
+
+  test('a double tap opens the store once', async ({ page }) => {
+    const trialPlanIds = await page.evaluateHandle(() => {
+      const { billing } = devControls.fakes;
+      const { startTrial } = billing;
+      const planIds = [];
+      billing.startTrial = (planId, accountId) => {
+        planIds.push(planId);
+        return startTrial(planId, accountId);
+      };
+      return planIds;
+    });
+
+    await doubleTapButton(page, 'Start free trial');
+
+    await expect(page.getByText('Premium is active')).toBeVisible();
+    expect(await trialPlanIds.jsonValue()).toEqual(['moonwake.premium.yearly']);
+  });
+
+  test('closing the offer before a slow server answers buys nothing', async ({ page, phone }) => {
+    const { promise: closing, resolve: releaseResponse } = Promise.withResolvers();
+    await page.route(`${API_URL}/entitlement`, (route) => closing.then(() => route.continue()));
+    await phone.pressButton('Start free trial');
+
+    await phone.pressButton('Close');
+    await expect(page).toHaveURL('/settings');
+    releaseResponse();
+    await page.evaluate(() => devControls.getServices().subscription.syncPurchases());
+
+    expect(await page.evaluate(() => devControls.fakes.billing.getEntitlement())).toBeNull();
+  });
 
   test('restore says when there is nothing to restore', async ({ page, phone }) => {
     await phone.pressButton('Restore');

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { z } from 'zod';
@@ -13,6 +12,7 @@ import { addDays } from '@/domain/time/localDate';
 import { toTimestamp } from '@/domain/time/zonedTime';
 
 import { useClock } from './useClock';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useProfile } from './useProfile';
 import { useServices } from './useServices';
 
@@ -38,7 +38,7 @@ export function useManualNightForm(): ManualNightForm {
     const wakeDate = z.iso.date().safeParse(date).data ?? (hasWoken ? today : addDays(today, -1));
     return { wakeDate, bedtime: targetBedtime, wakeTime: targetWake };
   });
-  const saving = useMutation({
+  const saving = useExclusiveMutation({
     mutationFn: manualNights.addNight,
     onSuccess(result) {
       if (result.isOk) router.replace(`/session/${result.sessionId}`);

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
@@ -7,6 +7,7 @@ import type { PurchaseOutcome } from '@/services/account/subscriptionService';
 import { getPurchaseProgress, type PurchaseProgress } from '@/stores/purchaseStore';
 import type { Plan } from '@/types/platform/billing';
 
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useOpenSignIn } from './useOpenSignIn';
 import { useServices } from './useServices';
 
@@ -22,11 +23,12 @@ export interface PurchaseActions {
 export function usePurchaseActions(): PurchaseActions {
   const { t } = useTranslation();
   const { subscription } = useServices();
+  const navigation = useNavigation();
   const openSignIn = useOpenSignIn();
   const progress = useStore(subscription.store, getPurchaseProgress);
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn(action: PurchaseAction) {
-      if (action.type === 'buy') return subscription.buyPlan(action.plan);
+      if (action.type === 'buy') return subscription.buyPlan(action.plan, navigation.isFocused);
       if (action.type === 'restore') return subscription.restorePurchase();
       return subscription.syncPurchases();
     },
@@ -41,7 +43,7 @@ export function usePurchaseActions(): PurchaseActions {
       case 'unconfirmed':
         break;
       case 'signInRequired':
-        openSignIn(() => startAction(action));
+        openSignIn(() => runAction(action));
         break;
       case 'cancelled':
       case 'noSubscription':
@@ -52,7 +54,7 @@ export function usePurchaseActions(): PurchaseActions {
     }
   }
 
-  function startAction(action: PurchaseAction): void {
+  function runAction(action: PurchaseAction): void {
     mutation.mutate(action, { onSuccess: handleOutcome });
   }
 
@@ -60,8 +62,6 @@ export function usePurchaseActions(): PurchaseActions {
     runningAction,
     // Every purchase is unconfirmed for the moment that its first submission takes.
     progress: runningAction === null || runningAction === 'confirm' ? progress : null,
-    runAction(action) {
-      if (runningAction === null) startAction(action);
-    },
+    runAction,
   };
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
@@ -8,6 +7,7 @@ import { extractSignInCode, SIGN_IN_CODE_LENGTH } from '@/services/account/signI
 import type { ApiFailure } from '@/services/api/apiClient';
 import type { Timestamp } from '@/types/time';
 
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useGoBack } from './useGoBack';
 import { useServices } from './useServices';
 
@@ -49,7 +49,7 @@ export function useSignInForm(): SignInForm {
     setResendAllowedAt(platform.clock.getTime() + delaySec * SECOND_MS);
   }
 
-  const request = useMutation({
+  const request = useExclusiveMutation({
     mutationFn: () => account.requestCode(email),
     onSuccess(result) {
       setFailure(result.isOk ? null : result);
@@ -61,7 +61,7 @@ export function useSignInForm(): SignInForm {
     },
   });
 
-  const verification = useMutation({
+  const verification = useExclusiveMutation({
     mutationFn: (submittedCode: string) => account.verifyCode(email, submittedCode),
     onSuccess(result) {
       if (result.isOk) return goBack();
@@ -84,15 +84,13 @@ export function useSignInForm(): SignInForm {
       setFailure(null);
     },
     changeCode(text) {
-      const nextCode = extractSignInCode(text);
+      const nextCode = extractSignInCode(text, code);
       if (verification.isPending || nextCode === code) return;
       setCode(nextCode);
       setFailure(null);
       if (nextCode.length === SIGN_IN_CODE_LENGTH) verification.mutate(nextCode);
     },
-    sendCode() {
-      if (!request.isPending) request.mutate();
-    },
+    sendCode: () => request.mutate(),
     submitCode: () => verification.mutate(code),
     returnToEmailStep() {
       setStep('email');

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { useAccountErrorText } from '@/hooks/useAccountErrorText';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useServices } from '@/hooks/useServices';
 
 import { ManageSubscriptionButton } from '../subscription/ManageSubscriptionButton';
@@ -23,7 +23,7 @@ export function DeleteAccountSheet({
 }: DeleteAccountSheetProps): ReactNode {
   const { t } = useTranslation();
   const { account } = useServices();
-  const deletion = useMutation({
+  const deletion = useExclusiveMutation({
     mutationFn: () => account.deleteAccount(),
     onSuccess(result) {
       if (result.isOk) {

@@ -92,5 +92,5 @@ export function isPremium(app: TestApp): boolean {
 /** Starts the yearly plan's trial, or buys the plan if the trial has been used. */
 export async function buyYearlyPlan(app: TestApp): Promise<string> {
   const [plan] = await app.platform.billing.getPlans();
-  return app.subscription.buyPlan(plan);
+  return app.subscription.buyPlan(plan, () => true);
 }

@@ -17,8 +17,11 @@ interface Dependencies extends Pick<PlatformServices, 'billing' | 'logger'> {
 
 export interface SubscriptionService {
   store: PurchaseStore;
-  /** Starts the plan's trial if it has one. Buys nothing if a subscription may already exist. */
-  buyPlan(plan: Plan): Promise<PurchaseOutcome>;
+  /**
+   * Starts the plan's trial if it has one. Buys nothing if a subscription may already exist, or if
+   * `shouldContinue` is false once the server has answered that check.
+   */
+  buyPlan(plan: Plan, shouldContinue: () => boolean): Promise<PurchaseOutcome>;
   restorePurchase(): Promise<PurchaseOutcome>;
   /** Submits the app store's current purchase and any queued ones, and updates the entitlement. */
   syncPurchases(): Promise<SyncOutcome>;
@@ -52,11 +55,12 @@ export function createSubscriptionService(dependencies: Dependencies): Subscript
     }
   }
 
-  async function buyPlan(plan: Plan): Promise<PurchaseOutcome> {
+  async function buyPlan(plan: Plan, shouldContinue: () => boolean): Promise<PurchaseOutcome> {
     const syncOutcome = await syncPurchases();
     const { account } = accountStore.getState();
     if (account === null) return 'signInRequired';
     if (syncOutcome !== 'noSubscription' && syncOutcome !== 'rejected') return syncOutcome;
+    if (!shouldContinue()) return 'cancelled';
 
     const result = await requestPurchase(plan, account.id);
     if (result.status === 'pending') purchaseQueue.markAwaitingApproval();
