@@ -18,6 +18,18 @@ test('the goal and schedule are saved', async ({ page, phone }) => {
   await expect(page.getByRole('button', { name: 'Sleep schedule' })).toContainText('23:00–06:45');
 });
 
+test('Coach follows a new goal', async ({ page, phone }) => {
+  await page.getByRole('tab', { name: 'Coach' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await phone.pressButton('Settings');
+  await phone.pressButton(/^Sleep goal/);
+
+  for (const name of ['More sleep', 'Done', 'Back']) await phone.pressButton(name);
+
+  await page.getByRole('tab', { name: 'Coach' }).click();
+  await expect(page.getByText('Bedtime tonight 22:45')).toBeVisible();
+});
+
 test('the language is saved', async ({ page, phone }) => {
   await phone.pressButton('Settings');
   await phone.pressButton(/^Language/);

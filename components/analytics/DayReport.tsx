@@ -14,7 +14,7 @@ import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Stack';
 
-const TILE_METRIC_NAMES = ['asleep', ...SCORE_NAMES, 'debt', 'snoring'] as const;
+const TILE_METRIC_NAMES = ['asleep', 'debt', ...SCORE_NAMES, 'snoring'] as const;
 
 export function DayReport({ report }: { report: PeriodReport }): ReactNode {
   const { t } = useTranslation();

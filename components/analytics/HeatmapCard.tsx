@@ -50,8 +50,13 @@ function HeatmapCell({ date, day }: DateEntry): ReactNode {
       style={styles.cell}
       onPress={() => openSession(day.mainSession)}
     >
-      <View style={[styles.swatch, { backgroundColor: colors[level.background] }]} />
-      <Text variant="captionStrong" color={level.text}>
+      <View
+        style={[
+          styles.swatch,
+          day.isComplete ? { backgroundColor: colors[level.background] } : styles.incompleteSwatch,
+        ]}
+      />
+      <Text variant="captionStrong" color={day.isComplete ? level.text : 'text'}>
         {dayText}
       </Text>
     </Touchable>
@@ -111,5 +116,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   swatch: { position: 'absolute', inset: 2, borderRadius: radii.small },
+  incompleteSwatch: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
   legendSwatch: { width: 14, height: 14, borderRadius: 4 },
 });

@@ -5,14 +5,17 @@ import { isNap } from '@/domain/analytics/sleepDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenSession } from '@/hooks/useOpenSession';
 import { useProfile } from '@/hooks/useProfile';
+import { spacing } from '@/theme';
 import type { EndedSession } from '@/types/sleep';
 
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { IconBadge } from '../ui/IconBadge';
-import { ListRow } from '../ui/ListRow';
 import { ProgressRing } from '../ui/ProgressRing';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const COLLAPSED_ROW_COUNT = 3;
 const RING_SIZE = 44;
@@ -38,13 +41,25 @@ function JournalRow({ session }: { session: EndedSession }): ReactNode {
       </ProgressRing>
     );
   return (
-    <ListRow
-      leading={badge}
-      title={isNap(session, schedule) ? t('analytics.journal.nap', { date }) : date}
-      subtitle={formatTimeRange(session, session.timeZone)}
-      trailing={<Text variant="captionStrong">{formatDuration(session.asleepMinutes)}</Text>}
-      onPress={() => openSession(session)}
-    />
+    <Touchable onPress={() => openSession(session)}>
+      <Row gap="md">
+        {badge}
+        <Column fill>
+          <Row wrap justify="space-between" style={{ columnGap: spacing.sm }}>
+            <Text variant="bodyStrong">
+              {isNap(session, schedule) ? t('analytics.journal.nap', { date }) : date}
+            </Text>
+            <Text variant="captionStrong" color="primaryText">
+              {formatDuration(session.asleepMinutes)}
+            </Text>
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {formatTimeRange(session, session.timeZone)}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      </Row>
+    </Touchable>
   );
 }
 

@@ -1,31 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ManualNightError, ManualNightInput } from '@/domain/analytics/manualNight';
+import type { ManualNightError } from '@/domain/analytics/manualNight';
 import { FREE_LIMITS } from '@/domain/entitlement/limits';
 import { MAX_SESSION_HOURS, MIN_SESSION_MINUTES } from '@/domain/tracking/sessionLifecycle';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { Text } from '../ui/Text';
 
-const ERROR_FIELDS: Record<ManualNightError['code'], keyof ManualNightInput> = {
-  dateLocked: 'wakeDate',
-  overlap: 'wakeDate',
-  tooLong: 'bedtime',
-  tooShort: 'wakeTime',
-  endsInFuture: 'wakeTime',
+type FormSection = 'date' | 'times';
+
+const ERROR_SECTIONS: Record<ManualNightError['code'], FormSection> = {
+  dateLocked: 'date',
+  overlap: 'times',
+  tooLong: 'times',
+  tooShort: 'times',
+  endsInFuture: 'times',
 };
 
 interface ManualNightErrorTextProps {
-  field: keyof ManualNightInput;
+  section: FormSection;
   error: ManualNightError | null;
 }
 
-/** Renders `error` only if it belongs to `field`. */
-export function ManualNightErrorText({ field, error }: ManualNightErrorTextProps): ReactNode {
+/** Renders `error` only if it belongs to `section`. */
+export function ManualNightErrorText({ section, error }: ManualNightErrorTextProps): ReactNode {
   const { t } = useTranslation();
   const { formatTimeRange } = useFormatter();
-  if (error === null || ERROR_FIELDS[error.code] !== field) return null;
+  if (error === null || ERROR_SECTIONS[error.code] !== section) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="error">
       {t(`analytics.addNight.errors.${error.code}`, {

@@ -25,7 +25,7 @@ export function MetricChange({ metric, unit, isCompact }: MetricChangeProps): Re
   if (change === null) return null;
   if (change === 0) {
     return (
-      <Text variant="caption" color="textMuted">
+      <Text variant={isCompact ? 'label' : 'caption'} color="textMuted">
         {t('analytics.noChange')}
       </Text>
     );

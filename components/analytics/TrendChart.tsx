@@ -56,6 +56,7 @@ export function TrendChart(props: TrendChartProps): ReactNode {
     );
   }
 
+  const isWeek = entries.length <= DAYS_PER_WEEK;
   const values = points.map(({ value }) => value);
   const reading = {
     date: formatDate(selectedPoint.day.date, 'weekdayDayMonth'),
@@ -83,7 +84,7 @@ export function TrendChart(props: TrendChartProps): ReactNode {
             curve="monotone"
             area
             areaFill={{ fromOpacity: 0.35, toOpacity: 0 }}
-            dots={{ radius: 2.5, fill: color, strokeWidth: 0 }}
+            dots={{ radius: isWeek ? 4 : 2.5, fill: color, strokeWidth: 0 }}
             activeDot={{ radius: 5, fill: colors.text, stroke: color, strokeWidth: 2.5 }}
             selectedIndex={selectedPoint.index}
             interaction={{
@@ -92,7 +93,8 @@ export function TrendChart(props: TrendChartProps): ReactNode {
             }}
             showHorizontalGridLines
             legend={false}
-            labelStrategy={entries.length <= DAYS_PER_WEEK ? 'show' : 'skip'}
+            labelStrategy={isWeek ? 'show' : 'skip'}
+            labelMinGap={spacing.xl}
             yDomain={domain}
             formatXLabel={(date) => formatDateLabel(String(date))}
             formatYLabel={formatTick}

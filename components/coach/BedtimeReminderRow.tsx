@@ -27,7 +27,7 @@ export function BedtimeReminderRow(): ReactNode {
   return (
     <>
       <ToggleRow
-        icon="notifications-outline"
+        icon="moon-outline"
         title={t('coach.reminder.title')}
         subtitle={t('coach.reminder.description', {
           time: formatMinuteOfDay(bedtimeMinute - WIND_DOWN_MINUTES),

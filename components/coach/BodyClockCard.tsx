@@ -8,6 +8,7 @@ import { useProfile } from '@/hooks/useProfile';
 
 import { AlertnessChart } from './AlertnessChart';
 import { BedtimeReminderRow } from './BedtimeReminderRow';
+import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
@@ -41,12 +42,14 @@ export function BodyClockCard({ plan }: { plan: TonightPlan }): ReactNode {
         })}
       </Text>
       {plan.unreachedTarget !== null && (
-        <Text variant="caption" color="textSecondary">
-          {t(`coach.bodyClock.unreached.${plan.unreachedTarget}`, {
+        <Banner
+          tone="info"
+          icon="bulb-outline"
+          message={t(`coach.bodyClock.unreached.${plan.unreachedTarget}`, {
             time: formatMinuteOfDay(plan.idealBedtimeMinute),
             limit: formatDuration(MAX_SHIFT_MINUTES),
           })}
-        </Text>
+        />
       )}
       <Divider />
       <BedtimeReminderRow />

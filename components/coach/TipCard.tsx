@@ -5,11 +5,11 @@ import type { Tip, TipId } from '@/domain/coaching/weeklyTips';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 
-import { AdviceRow } from './AdviceRow';
 import { Card } from '../ui/Card';
-import type { IconBadgeProps } from '../ui/IconBadge';
+import { IconBadge, type IconBadgeProps } from '../ui/IconBadge';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
 
 const TIP_BADGES: Record<TipId, IconBadgeProps> = {
   breathingPauses: { icon: 'pulse', tone: 'error' },
@@ -23,8 +23,8 @@ const TIP_BADGES: Record<TipId, IconBadgeProps> = {
   lowEfficiency: { icon: 'bed-outline' },
   snoring: { icon: 'mic-outline' },
   windDown: { icon: 'moon-outline' },
-  caffeineCutoff: { icon: 'cafe-outline' },
-  morningLight: { icon: 'sunny-outline' },
+  caffeineCutoff: { icon: 'cafe-outline', tone: 'accent' },
+  morningLight: { icon: 'sunny-outline', tone: 'success' },
 };
 
 interface TipCardProps {
@@ -52,10 +52,11 @@ export function TipCard({ tip, onDismiss }: TipCardProps): ReactNode {
     ...formatValues(formatPercent, tip.percentages),
   });
   return (
-    <Card style={{ paddingRight: spacing.xs }}>
-      <Row align="flex-start">
+    <Card style={{ gap: spacing.sm }}>
+      <Row gap="md" style={{ marginRight: -spacing.sm }}>
+        <IconBadge tone="primary" {...TIP_BADGES[tip.id]} />
         <Column fill>
-          <AdviceRow badge={TIP_BADGES[tip.id]} title={title} message={message} />
+          <Text variant="bodyStrong">{title}</Text>
         </Column>
         <IconButton
           icon="close"
@@ -64,6 +65,7 @@ export function TipCard({ tip, onDismiss }: TipCardProps): ReactNode {
           onPress={() => onDismiss(title)}
         />
       </Row>
+      <Text color="textSecondary">{message}</Text>
     </Card>
   );
 }

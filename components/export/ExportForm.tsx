@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
-import { isRangeTooLong, RANGE_PRESETS } from '@/domain/export/exportRange';
+import { isRangeTooLong } from '@/domain/export/exportRange';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useExportRange } from '@/hooks/useExportRange';
 import { useHistoryQuery } from '@/hooks/useHistoryQuery';
 import { useServices } from '@/hooks/useServices';
@@ -15,10 +15,10 @@ import { EmptyRangeBanner } from './EmptyRangeBanner';
 import { ExportLayout } from './ExportLayout';
 import { ExportPreviewCard } from './ExportPreviewCard';
 import { FormatCard } from './FormatCard';
+import { RangePresets } from './RangePresets';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { QueryContent } from '../ui/QueryContent';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 
 export function ExportForm({ historyRange }: { historyRange: DateRange }): ReactNode {
@@ -29,7 +29,7 @@ export function ExportForm({ historyRange }: { historyRange: DateRange }): React
   const [patientName, setPatientName] = useState('');
   const isTooLong = isRangeTooLong({ format, range });
   const preview = useHistoryQuery(['exportPreview', range], () => exporter.loadPreview(range));
-  const sharing = useMutation({
+  const sharing = useExclusiveMutation({
     mutationFn: () => exporter.shareExport({ format, range, patientName }),
     onSuccess(outcome) {
       if (outcome !== 'shared' && outcome !== 'cancelled') toast(t(`export.${outcome}.title`));
@@ -48,12 +48,7 @@ export function ExportForm({ historyRange }: { historyRange: DateRange }): React
   );
   return (
     <ExportLayout footer={shareButton}>
-      <SegmentedControl
-        label={t('export.period')}
-        options={RANGE_PRESETS.map((value) => ({ value, label: t(`export.presets.${value}`) }))}
-        value={preset}
-        onChange={selectPreset}
-      />
+      <RangePresets value={preset} onChange={selectPreset} />
       {isTooLong && (
         <Banner
           icon="documents-outline"
