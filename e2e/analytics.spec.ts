@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildNightSeries, repeatNight } from '@/dev/testing/nightSeries';
 
-import { becomePremium } from './support/account';
+import { becomePremium, expirePremium } from './support/account';
 import { addSessions } from './support/addSessions';
 import { expect, test } from './support/fixtures';
 import { startNight } from './support/night';
@@ -83,9 +83,7 @@ test('older nights and the dashboard are rendered only while premium lasts', asy
   await expect(getDurationBars(page)).toHaveCount(20);
   await expect(page.getByRole('heading', { name: 'Month at a glance' })).toBeVisible();
 
-  await page.evaluate(() =>
-    devControls.getServices().account.store.setState({ entitlement: null }),
-  );
+  await expirePremium(page);
   await expect(getDurationBars(page)).toHaveCount(14);
   await expect(page.getByRole('heading', { name: 'Month at a glance' })).toHaveCount(0);
   await phone.pressButton('Unlock full history');

@@ -178,8 +178,9 @@ test.describe('while signed in', () => {
   });
 
   test('closing the offer before a slow server answers buys nothing', async ({ page, phone }) => {
-    const { promise: closing, resolve: releaseResponse } = Promise.withResolvers();
-    await page.route(`${API_URL}/entitlement`, (route) => closing.then(() => route.continue()));
+    let releaseResponse;
+    const delay = new Promise((resolve) => (releaseResponse = resolve));
+    await page.route(`${API_URL}/entitlement`, (route) => delay.then(() => route.continue()));
     await phone.pressButton('Start free trial');
 
     await phone.pressButton('Close');
