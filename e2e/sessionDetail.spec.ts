@@ -67,3 +67,14 @@ test('a night on the nightstand gets placement advice', async ({ page, phone }) 
 
   await expect(page.getByText('No movement was detected')).toBeVisible();
 });
+
+test('a night without motion samples reports the gap', async ({ page, phone }) => {
+  await phone.launchOnboarded();
+  await phone.setConditions({ motion: 'noSamples' });
+  await startNight(page, phone);
+
+  await phone.advanceMinutes(30);
+  await finishNight(page, phone);
+
+  await expect(page.getByText('The sensor gave no data for')).toBeVisible();
+});

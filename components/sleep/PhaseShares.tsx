@@ -15,19 +15,13 @@ export function PhaseShares({ phaseMinutes }: { phaseMinutes: PhaseMinutes }): R
   const { formatDuration, formatPercent } = useFormatter();
   const percentages = computePhasePercentages(phaseMinutes);
   return (
-    <Row justify="space-between" align="flex-start" gap="xs">
+    <Row wrap justify="space-between" align="flex-start" gap="xs">
       {PHASES.map((phase) => {
         const percent = formatPercent(percentages[phase]);
         const duration = formatDuration(phaseMinutes[phase]);
         const summary = `${t(`sleep.phases.${phase}`)}: ${percent}, ${duration}`;
         return (
-          <Column
-            key={phase}
-            accessible
-            role="group"
-            aria-label={summary}
-            style={{ flexShrink: 1 }}
-          >
+          <Column key={phase} accessible role="group" aria-label={summary}>
             <PhaseLabel phase={phase} />
             <Text variant="titleSmall">{percent}</Text>
             <Text variant="label" color="textMuted">

@@ -22,16 +22,19 @@ export function SessionNote({ session }: { session: EndedSession }): ReactNode {
     const message = t('sleep.notes.imported', { source: session.sourceName, storeName });
     return <Banner tone="info" icon="heart-outline" message={message} />;
   }
-  if (session.signalQuality === 'none') {
+  const hasNotableGaps = session.gapMinutes >= NOTABLE_GAP_MINUTES;
+  // Placement advice would mislead when the sensor was off for most of the night.
+  const isMostlyGaps = hasNotableGaps && session.gapMinutes > session.inBedMinutes;
+  if (session.signalQuality === 'none' && !isMostlyGaps) {
     return <Banner icon="bed-outline" message={t('sleep.notes.noMovement')} />;
   }
   if (session.isInterrupted) {
     return <Banner icon="alert-circle-outline" message={t('sleep.notes.interrupted')} />;
   }
-  if (session.signalQuality === 'weak') {
+  if (session.signalQuality === 'weak' && !isMostlyGaps) {
     return <Banner icon="bed-outline" message={t('sleep.notes.weakSignal')} />;
   }
-  if (session.gapMinutes >= NOTABLE_GAP_MINUTES) {
+  if (hasNotableGaps) {
     const message = t('sleep.notes.gaps', { duration: formatDuration(session.gapMinutes) });
     return <Banner icon="alert-circle-outline" message={message} />;
   }
