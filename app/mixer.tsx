@@ -63,7 +63,7 @@ export default function MixerScreen(): ReactNode {
       <IconButton tone="primary" size={layout.buttonHeight} {...toggle} />
     </Row>
   );
-  const artwork = getCategoryArt(nowPlaying.coverTrack?.category ?? '');
+  const artwork = getCategoryArt(nowPlaying.coverTrack?.category);
   return (
     <Screen
       header={header}

@@ -15,7 +15,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { selectTracks } from '@/domain/library/collections';
-import { useCatalog } from '@/hooks/useCatalog';
+import { useCatalog, useTrack } from '@/hooks/useCatalog';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLanguageFilter } from '@/hooks/useLibrary';
@@ -25,7 +25,7 @@ import { useStarterMixes } from '@/hooks/useStarterMixes';
 import type { CatalogTrack } from '@/types/media';
 import type { PlayableMix } from '@/types/mix';
 
-type SoundKind = 'mix' | 'story' | 'meditation';
+const SOUND_KINDS = ['mix', 'story', 'meditation'] as const;
 
 export default function SessionSoundScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,18 +37,20 @@ export default function SessionSoundScreen(): ReactNode {
   const language = useLanguageFilter();
   const contentPadding = useContentPadding();
   const { sound, description } = useSessionSound();
-  const [kind, setKind] = useState<SoundKind>(sound?.type === 'track' ? 'story' : 'mix');
+  const chosenTrack = useTrack(sound?.id ?? '');
+  const [kind, setKind] = useState(
+    SOUND_KINDS.find((value) => value === chosenTrack?.kind) ?? 'mix',
+  );
 
   const header = (
     <>
       <ScreenHeader title={t('mixer.session.title')} />
-      <SegmentedControl<SoundKind>
+      <SegmentedControl
         label={t('mixer.session.title')}
-        options={[
-          { value: 'mix', label: t('mixer.session.mixes') },
-          { value: 'story', label: t('library.tabs.story') },
-          { value: 'meditation', label: t('library.tabs.meditation') },
-        ]}
+        options={SOUND_KINDS.map((value) => ({
+          value,
+          label: t(value === 'mix' ? 'mixer.session.mixes' : `library.tabs.${value}`),
+        }))}
         value={kind}
         onChange={setKind}
       />
@@ -56,7 +58,7 @@ export default function SessionSoundScreen(): ReactNode {
   );
   const footer = (
     <>
-      {sound?.type === 'mix' && (
+      {kind === 'mix' && sound?.type === 'mix' && (
         <TimerControl
           value={sound.timerMin}
           onChange={(timerMin) => sessionSetupStore.setState({ sound: { ...sound, timerMin } })}

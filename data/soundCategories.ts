@@ -37,6 +37,6 @@ export function isSoundCategory(category: string): category is SoundCategory {
   return Object.hasOwn(SOUND_CATEGORY_ART, category);
 }
 
-export function getCategoryArt(category: string): number {
+export function getCategoryArt(category = ''): number {
   return isSoundCategory(category) ? SOUND_CATEGORY_ART[category] : ILLUSTRATIONS.lake;
 }

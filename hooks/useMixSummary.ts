@@ -15,7 +15,7 @@ export function useMixSummary({ layers }: PlayableMix): { artwork: number; layer
   const getTitle = (trackId: string): string =>
     tracksById.get(trackId)?.title ?? t('mixer.unknownSound');
   return {
-    artwork: getCategoryArt(tracksById.get(layers[0].trackId)?.category ?? ''),
+    artwork: getCategoryArt(tracksById.get(layers[0].trackId)?.category),
     layersText: joinDetails(
       layers.map(({ trackId, volume }) => `${getTitle(trackId)}${NO_BREAK_SPACE}${volume}`),
     ),

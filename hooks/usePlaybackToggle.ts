@@ -4,7 +4,7 @@ import { useMediaAction } from './useMediaAction';
 import { usePlayback } from './usePlayback';
 import { useServices } from './useServices';
 
-interface PlaybackToggle {
+export interface PlaybackToggle {
   icon: 'play' | 'pause';
   label: string;
   onPress(): void;

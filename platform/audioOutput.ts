@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import {
   createAudioPlayer,
   setAudioModeAsync,
@@ -6,7 +7,14 @@ import {
   type AudioStatus,
 } from 'expo-audio';
 
-import type { AudioOutput, AudioPlayer, AudioSource, PlayerStatus } from '@/types/platform/audio';
+import { audioRouteModule } from '@/modules/audio-route';
+import type {
+  AudioOutput,
+  AudioPlayer,
+  AudioSource,
+  LockScreenMetadata,
+  PlayerStatus,
+} from '@/types/platform/audio';
 import type { Logger } from '@/types/platform/system';
 
 // Without keepAudioSessionActive, pausing the last player on iOS would also end microphone capture.
@@ -31,7 +39,15 @@ function getPlayerState(status: AudioStatus, player: NativePlayer): PlayerStatus
   return player.paused ? 'paused' : 'loading';
 }
 
-function adaptPlayer(player: NativePlayer, onRelease: () => void): AudioPlayer {
+async function resolveArtworkUrl(artwork: string | number): Promise<string | undefined> {
+  if (typeof artwork === 'string') return artwork;
+  // On Android, fromModule gives a drawable's name as localUri; fromURI copies it to a file.
+  const { localUri } = await Asset.fromURI(Asset.fromModule(artwork).uri).downloadAsync();
+  return localUri ?? undefined;
+}
+
+function adaptPlayer(player: NativePlayer, logger: Logger, onRelease: () => void): AudioPlayer {
+  let shownMetadata: LockScreenMetadata | null = null;
   return {
     play: () => player.play(),
     pause: () => player.pause(),
@@ -41,13 +57,24 @@ function adaptPlayer(player: NativePlayer, onRelease: () => void): AudioPlayer {
     setGain(gain) {
       player.volume = gain;
     },
-    showOnLockScreen({ title, subtitle, artworkUri }) {
-      const metadata = { title, artist: subtitle, artworkUrl: artworkUri ?? undefined };
-      player.setActiveForLockScreen(true, metadata, {
-        showSeekBackward: !player.loop,
-        showSeekForward: !player.loop,
-        isLiveStream: player.loop,
-      });
+    showOnLockScreen(metadata) {
+      const { title, subtitle: artist, artwork } = metadata;
+      shownMetadata = metadata;
+      player.setActiveForLockScreen(
+        true,
+        { title, artist },
+        {
+          showSeekBackward: !player.loop,
+          showSeekForward: !player.loop,
+          isLiveStream: player.loop,
+        },
+      );
+      resolveArtworkUrl(artwork)
+        .then((artworkUrl) => {
+          if (shownMetadata === metadata)
+            player.updateLockScreenMetadata({ title, artist, artworkUrl });
+        })
+        .catch((error) => logger.logError(`Showing the artwork of "${title}" failed.`, error));
     },
     subscribe(listener) {
       const subscription = player.addListener('playbackStatusUpdate', (status) =>
@@ -60,6 +87,7 @@ function adaptPlayer(player: NativePlayer, onRelease: () => void): AudioPlayer {
       return () => subscription.remove();
     },
     release() {
+      shownMetadata = null;
       onRelease();
       player.pause();
       // remove() only unregisters the player; release() frees the native object.
@@ -84,8 +112,12 @@ export function createAudioOutput(logger: Logger): AudioOutput {
       const player = createAudioPlayer(toNativeSource(source), PLAYER_OPTIONS);
       player.loop = isLooping;
       players.add(player);
-      return adaptPlayer(player, () => players.delete(player));
+      return adaptPlayer(player, logger, () => players.delete(player));
     },
     isAnyPlayerPlaying: () => [...players].some((player) => player.playing),
+    subscribeToDisconnect(listener) {
+      const subscription = audioRouteModule?.addListener('onAudioBecomingNoisy', listener);
+      return () => subscription?.remove();
+    },
   };
 }

@@ -1,36 +1,33 @@
-import { audioRouteModule } from '@/modules/audio-route';
+import { createListeners } from '@/dev/fakes/listeners';
 
 import { addPauseOnDisconnect } from './pauseOnDisconnect';
 
-jest.mock('@/modules/audio-route', () => ({ audioRouteModule: { addListener: jest.fn() } }));
-
 function createFixture() {
-  const listeners = new Set();
-  audioRouteModule.addListener.mockImplementation((name, listener) => {
-    if (name === 'onAudioBecomingNoisy') listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
+  const disconnects = createListeners();
   const release = jest.fn();
-  const output = addPauseOnDisconnect({ createPlayer: () => ({ pause: jest.fn(), release }) });
+  const output = addPauseOnDisconnect({
+    createPlayer: () => ({ pause: jest.fn(), release }),
+    subscribeToDisconnect: disconnects.subscribe,
+  });
   return {
     release,
     createPlayer: () => output.createPlayer({ assetId: 1 }, { isLooping: true }),
-    emitDisconnect: () => listeners.forEach((listener) => listener()),
+    emitDisconnect: disconnects.emit,
   };
 }
 
-test('pauses every player when headphones disconnect', () => {
+test('pauses every player when headphones disconnect', async () => {
   const { createPlayer, emitDisconnect } = createFixture();
   const players = [createPlayer(), createPlayer()];
-  emitDisconnect();
+  await emitDisconnect();
   expect(players.map((player) => player.pause.mock.calls.length)).toEqual([1, 1]);
 });
 
-test('does not pause a released player', () => {
+test('does not pause a released player', async () => {
   const { createPlayer, emitDisconnect } = createFixture();
   const player = createPlayer();
   player.release();
-  emitDisconnect();
+  await emitDisconnect();
   expect(player.pause).not.toHaveBeenCalled();
 });
 

@@ -1,4 +1,3 @@
-import { audioRouteModule } from '@/modules/audio-route';
 import type { AudioOutput } from '@/types/platform/audio';
 
 /** Pauses every player when headphones disconnect on Android. expo-audio does so only on iOS. */
@@ -7,13 +6,11 @@ export function addPauseOnDisconnect(output: AudioOutput): AudioOutput {
     ...output,
     createPlayer(source, options) {
       const player = output.createPlayer(source, options);
-      const subscription = audioRouteModule?.addListener('onAudioBecomingNoisy', () =>
-        player.pause(),
-      );
+      const unsubscribe = output.subscribeToDisconnect(() => player.pause());
       return {
         ...player,
         release() {
-          subscription?.remove();
+          unsubscribe();
           player.release();
         },
       };

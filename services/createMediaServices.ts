@@ -69,7 +69,7 @@ export async function createMediaServices(
   onDispose(catalog.dispose);
   onDispose(media.downloads.dispose);
   onDispose(playback.stop);
-  onDispose(startPlaybackTriggers({ ...dependencies, catalog, playback }));
+  onDispose(startPlaybackTriggers({ ...dependencies, playback }));
 
   return { ...media, playback };
 }

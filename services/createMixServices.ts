@@ -6,9 +6,11 @@ import type { MediaServices } from './createMediaServices';
 import type { SleepServices } from './createSleepServices';
 import { createMixService, type MixService } from './mixes/mixService';
 import { startMixTriggers } from './mixes/mixTriggers';
+import { createSessionSoundService, type SessionSoundService } from './mixes/sessionSoundService';
 
 export interface MixServices {
   mixes: MixService;
+  sessionSound: SessionSoundService;
 }
 
 export async function createMixServices(
@@ -22,14 +24,16 @@ export async function createMixServices(
     mixRepository,
     limitsStore: entitlement.store,
   });
+  const sessionSound = createSessionSoundService({ ...services, mixes });
   onDispose(
     startMixTriggers({
       logger: platform.logger,
-      mixStore: mixes.store,
+      mixes,
       playback,
       sessionSetupStore,
+      sessionSound,
       trackingStore: tracking.store,
     }),
   );
-  return { mixes };
+  return { mixes, sessionSound };
 }

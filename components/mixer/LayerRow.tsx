@@ -37,14 +37,12 @@ export function LayerRow({ trackId, volume, status }: ActiveLayer): ReactNode {
       )}
       <Column fill style={styles.body}>
         <Row justify="space-between" gap="sm">
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {title}
-          </Text>
+          <Text variant="bodyStrong">{title}</Text>
           <Text aria-hidden variant="caption" color="textMuted" isTabular style={styles.volume}>
             {volume}
           </Text>
         </Row>
-        <View style={styles.control}>
+        <View style={!hasProblem && styles.slider}>
           {hasProblem ? (
             <TextButton
               color="accent"
@@ -76,6 +74,6 @@ const styles = StyleSheet.create({
   spinner: { width: layout.touchTarget },
   body: { marginLeft: spacing.md },
   volume: { flexShrink: 0 },
-  // The control keeps its full touch height while the row stays compact.
-  control: { marginVertical: -spacing.sm },
+  // The slider keeps its full touch height while the row stays compact.
+  slider: { marginVertical: -spacing.sm },
 });

@@ -28,8 +28,10 @@ export function MixCard({ mix, isReadOnly, children }: MixCardProps): ReactNode 
   const { playback } = useServices();
   const runAction = useMediaAction();
   const { artwork, layersText } = useMixSummary(mix);
-  const isPlaying = usePlayback((state) => state.isPlaying && state.activeMix?.id === mix.id);
-  const playMix = (): void => runAction(() => playback.playMix({ ...mix, title: mix.name }));
+  const isActive = usePlayback(({ activeMix }) => activeMix?.id === mix.id);
+  const isPlaying = usePlayback((state) => state.isPlaying && isActive);
+  const playMix = (): void =>
+    runAction(isActive ? playback.resume : () => playback.playMix({ ...mix, title: mix.name }));
   return (
     <Card style={[styles.card, isPlaying && styles.playingCard]}>
       <Touchable
@@ -47,9 +49,7 @@ export function MixCard({ mix, isReadOnly, children }: MixCardProps): ReactNode 
           />
         </View>
         <Column fill>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {mix.name}
-          </Text>
+          <Text variant="bodyStrong">{mix.name}</Text>
           <Text variant="caption" color="textMuted" numberOfLines={3}>
             {layersText}
           </Text>

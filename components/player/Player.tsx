@@ -19,8 +19,8 @@ import { Screen } from '../ui/Screen';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/** The cover also lies behind the header and, faded out, behind the title. */
-const COVER_OVERLAP = 100;
+/** The cover also lies behind the header and, faded out, reaches the title. */
+const COVER_OVERLAP = 84;
 
 export function Player({ track }: { track: LibraryTrack }): ReactNode {
   const { t } = useTranslation();

@@ -22,19 +22,21 @@ export function SoundOption({ id, artwork, ...rowProps }: SoundOptionProps): Rea
     ({ sound }) => (sound?.id ?? null) === id,
   );
   return (
-    <RadioRow
-      {...rowProps}
-      isSelected={isSelected}
-      leading={<View style={styles.artwork}>{artwork}</View>}
-    />
+    <View style={styles.row}>
+      <RadioRow
+        {...rowProps}
+        isSelected={isSelected}
+        leading={<View style={styles.artwork}>{artwork}</View>}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
   artwork: {
     width: 56,
     height: 56,
-    marginVertical: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

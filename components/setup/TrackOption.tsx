@@ -1,34 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useMediaAction } from '@/hooks/useMediaAction';
-import { useServices } from '@/hooks/useServices';
+import { useSelectSessionSound } from '@/hooks/useSessionSound';
 import { useTrackText } from '@/hooks/useTrackText';
-import type { CatalogTrack, MediaOutcome } from '@/types/media';
+import type { CatalogTrack } from '@/types/media';
 
 import { SoundOption } from './SoundOption';
 import { TrackArtwork } from '../library/TrackArtwork';
 
 export function TrackOption({ track }: { track: CatalogTrack }): ReactNode {
-  const { catalog, sessionSetupStore } = useServices();
+  const selectSound = useSelectSessionSound();
   const { describeTrack } = useTrackText();
-  const runAction = useMediaAction();
   const { id, title } = track;
-
-  async function selectTrack(): Promise<MediaOutcome> {
-    const refusal = catalog.findRefusal(id);
-    if (refusal) return refusal;
-    sessionSetupStore.setState({ sound: { type: 'track', id, title, timerMin: null } });
-    return 'done';
-  }
-
   return (
     <SoundOption
       id={id}
       title={title}
       subtitle={describeTrack(track)}
       artwork={<TrackArtwork track={track} badgeInset={2} style={StyleSheet.absoluteFill} />}
-      onPress={() => runAction(selectTrack)}
+      onPress={() => selectSound({ type: 'track', id, title, timerMin: null })}
     />
   );
 }

@@ -24,10 +24,12 @@ interface FakePlayer extends AudioPlayer {
 export interface FakeAudioOutput extends AudioOutput {
   /** The players that have not been released, oldest first. */
   players: FakePlayer[];
+  disconnectHeadphones(): Promise<void>;
 }
 
 export function createFakeAudioOutput(clock: Clock): FakeAudioOutput {
   const players: FakePlayer[] = [];
+  const disconnects = createListeners<void>();
 
   function createPlayer(source: AudioSource, { isLooping }: { isLooping: boolean }): FakePlayer {
     const listeners = createListeners<PlayerStatus>();
@@ -70,6 +72,8 @@ export function createFakeAudioOutput(clock: Clock): FakeAudioOutput {
   return {
     players,
     createPlayer,
+    subscribeToDisconnect: disconnects.subscribe,
+    disconnectHeadphones: disconnects.emit,
     isAnyPlayerPlaying: () => players.some(({ status }) => status.state === 'playing'),
   };
 }

@@ -88,7 +88,9 @@ export function createMediaLoader(dependencies: Dependencies): MediaLoader {
       const destination = locateTrackFiles(track, 'temporary', createUuid()).transcript;
       const outcome = await transferFile({ path: track.transcriptUrl, destination, signal });
       if (outcome !== 'done') return { outcome };
-      return { outcome, value: await readTranscript(fileStore, destination) };
+      const transcript = await readTranscript(fileStore, destination);
+      await fileStore.delete(destination);
+      return { outcome, value: transcript };
     },
   };
 }

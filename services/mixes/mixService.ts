@@ -5,8 +5,10 @@ import { isMixReadOnly } from '@/domain/entitlement/limits';
 import { findMixNameProblem, normalizeMixName } from '@/domain/mixes/mixName';
 import type { LimitsStore } from '@/stores/limitsStore';
 import { createMixStore, type MixStore } from '@/stores/mixStore';
-import type { Mix, MixSettings } from '@/types/mix';
+import type { Mix, MixSettings, PlayableMix } from '@/types/mix';
 import type { PlatformServices } from '@/types/platform';
+
+import { listStarterMixes } from './starterMixes';
 
 interface Dependencies extends Pick<PlatformServices, 'clock' | 'createUuid'> {
   mixRepository: MixRepository;
@@ -16,6 +18,8 @@ interface Dependencies extends Pick<PlatformServices, 'clock' | 'createUuid'> {
 /** The saved mixes. A method returns null, and changes nothing, when it needs premium. */
 export interface MixService {
   store: MixStore;
+  /** Also finds a starter mix. */
+  findMix(id: string): PlayableMix | undefined;
   canCreateMix(): boolean;
   createMix(name: string, settings: MixSettings): Promise<Mix | null>;
   updateMix(id: string, changes: MixSettings | { name: string }): Promise<Mix | null>;
@@ -90,6 +94,7 @@ export async function createMixService(dependencies: Dependencies): Promise<MixS
   return {
     store,
     canCreateMix,
+    findMix: (id) => [...getMixes(), ...listStarterMixes()].find((mix) => mix.id === id),
     createMix: (name, settings) => enqueue(createMix, name, settings),
     updateMix: (id, changes) => enqueue(updateMix, id, changes),
     moveMix: (fromIndex, toIndex) => enqueue(moveMix, fromIndex, toIndex),

@@ -1,35 +1,32 @@
-import type { MixStore } from '@/stores/mixStore';
 import type { SessionSetupStore } from '@/stores/sessionSetupStore';
 import type { TrackingStore } from '@/stores/trackingStore';
-import type { PlayableMix } from '@/types/mix';
 import type { Logger, Unsubscribe } from '@/types/platform/system';
 
-import { listStarterMixes } from './starterMixes';
+import type { MixService } from './mixService';
+import type { SessionSoundService } from './sessionSoundService';
 import type { PlaybackService } from '../playback/playbackService';
 
 interface Dependencies {
   logger: Logger;
-  mixStore: MixStore;
+  mixes: MixService;
   playback: PlaybackService;
   sessionSetupStore: SessionSetupStore;
+  sessionSound: SessionSoundService;
   trackingStore: TrackingStore;
 }
 
-/** Plays the chosen mix when a night starts, and passes renames and deletions on. */
+/** Plays the chosen sound when a night starts, and passes renames and deletions of mixes on. */
 export function startMixTriggers(dependencies: Dependencies): Unsubscribe {
-  const { logger, mixStore, playback, sessionSetupStore, trackingStore } = dependencies;
+  const { logger, playback, sessionSetupStore, sessionSound, trackingStore } = dependencies;
+  const { store: mixStore, findMix } = dependencies.mixes;
 
-  function findMix(id: string): PlayableMix | undefined {
-    return [...mixStore.getState().mixes, ...listStarterMixes()].find((mix) => mix.id === id);
-  }
-
-  function playSessionMix(): void {
+  /** The Tracking screen reports a refusal, as no paywall or sign-in can open during a night. */
+  function playSessionSound(): void {
     const { sound } = sessionSetupStore.getState();
-    const mix = sound?.type === 'mix' && findMix(sound.id);
-    if (!mix) return;
-    playback
-      .playMix({ ...mix, title: mix.name, timerMin: sound.timerMin })
-      .catch((error) => logger.logError(`Playing session mix "${mix.id}" failed.`, error));
+    if (!sound || sessionSound.findRefusal(sound) === 'locked') return;
+    sessionSound
+      .playSound(sound)
+      .catch((error) => logger.logError(`Playing session sound "${sound.id}" failed.`, error));
   }
 
   function updateSessionSound(): void {
@@ -50,7 +47,7 @@ export function startMixTriggers(dependencies: Dependencies): Unsubscribe {
     mixStore.subscribe(updateSessionSound),
     mixStore.subscribe(updatePlayingLabel),
     trackingStore.subscribe(({ session }, previous) => {
-      if (session && !previous.session) playSessionMix();
+      if (session && !previous.session) playSessionSound();
     }),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -29,7 +29,8 @@ export function createBookmark(
     recordPosition(playedSec) {
       const positionSec = findResumeSec(playedSec, transcript, recordingTranscript);
       lastHeardAt = clock.getTime();
-      if (positionSec === history.at(-1)?.positionSec) return;
+      const isSaved = positionSec === library.getResumeSec(trackId);
+      if (isSaved && positionSec === history.at(-1)?.positionSec) return;
       history.push({ time: lastHeardAt, positionSec });
       library.saveProgress(trackId, { positionSec });
     },

@@ -1,9 +1,10 @@
+import { getCategoryArt } from '@/data/soundCategories';
 import { getDriftGain, toGain } from '@/domain/playback/gain';
 import { i18n } from '@/i18n';
 import type { LimitsStore } from '@/stores/limitsStore';
 import type { PlaybackStore } from '@/stores/playbackStore';
 import type { MediaOutcome } from '@/types/media';
-import { MAX_VOLUME } from '@/types/mix';
+import { MAX_VOLUME, type MixLayer } from '@/types/mix';
 import type { AudioSource } from '@/types/platform/audio';
 import type { ActiveLayer, ActiveMix, MixLabel, MixRequest } from '@/types/playback';
 
@@ -20,6 +21,8 @@ export interface MixDependencies extends LoopLoaderDependencies {
 export interface MixControls {
   /** Replaces what is playing. Resolves when every layer has settled: `done` if any of them plays. */
   playMix(request: MixRequest): Promise<MediaOutcome>;
+  /** Null when `playMix` would start at least one of `layers`. */
+  findMixRefusal(layers: MixLayer[]): MediaOutcome | null;
   /** Starts a mix if none is active, resumes a paused one, and retries a layer that failed. */
   addLayer(trackId: string): Promise<MediaOutcome>;
   /** Removing the last layer ends the mix. */
@@ -79,7 +82,8 @@ export function createMixPlayback(
     updateMix(label);
     const title = label.title ?? i18n.t('player.untitledMix');
     const subtitle = i18n.t('common.tabs.sounds');
-    transport.showOnLockScreen({ title, subtitle, artworkUri: null });
+    const artwork = getCategoryArt(catalog.findTrack(getLayers()[0].trackId)?.category);
+    transport.showOnLockScreen({ title, subtitle, artwork });
   }
 
   function getLayerGain(trackId: string, channelIndex: number): number {
@@ -135,11 +139,16 @@ export function createMixPlayback(
     return outcomes.includes('done') ? 'done' : outcomes[0];
   }
 
+  function findMixRefusal(layers: MixLayer[]): MediaOutcome | null {
+    if (exceedsLimit(layers.length)) return 'layerLimit';
+    const refusals = layers.map(({ trackId }) => catalog.findRefusal(trackId));
+    return refusals.includes(null) ? null : (refusals[0] ?? 'failed');
+  }
+
   async function playMix(request: MixRequest): Promise<MediaOutcome> {
     const { id = null, title = null, masterVolume, isDriftOn } = request;
-    if (exceedsLimit(request.layers.length)) return 'layerLimit';
-    const refusals = request.layers.map(({ trackId }) => catalog.findRefusal(trackId));
-    if (!refusals.includes(null)) return refusals[0] ?? 'failed';
+    const refusal = findMixRefusal(request.layers);
+    if (refusal) return refusal;
 
     stopPlayback();
     const layers = request.layers.map((layer): ActiveLayer => ({ ...layer, status: 'loading' }));
@@ -171,6 +180,7 @@ export function createMixPlayback(
     resume,
     controls: {
       playMix,
+      findMixRefusal,
       addLayer,
       removeLayer,
       setMixLabel,

@@ -83,3 +83,16 @@ test('a night in progress keeps its premium sound at expiry', async () => {
 
   expect(app.listAudibleVolumes()).toEqual([70]);
 });
+
+test.each(['story', 'wind'])(
+  '%s stays silent if headphones disconnect while it loads',
+  async (trackId) => {
+    const app = await launchMediaApp();
+    const outcome = app.playback.playTrack(trackId);
+
+    await app.platform.audioOutput.disconnectHeadphones();
+    await outcome;
+
+    expect(app.listAudibleVolumes()).toEqual([]);
+  },
+);

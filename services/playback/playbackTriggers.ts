@@ -1,38 +1,22 @@
-import { isNarrated } from '@/domain/catalog/tracks';
 import { isAlarmRinging, type AlarmStore } from '@/stores/alarmStore';
 import type { DownloadStore } from '@/stores/downloadStore';
-import type { SessionSetupStore } from '@/stores/sessionSetupStore';
 import type { TrackingStore } from '@/stores/trackingStore';
-import type { Logger, Unsubscribe } from '@/types/platform/system';
+import type { AudioOutput } from '@/types/platform/audio';
+import type { Unsubscribe } from '@/types/platform/system';
 
 import type { PlaybackService } from './playbackService';
-import type { CatalogService } from '../catalog/catalogService';
 
 interface Dependencies {
   alarmStore: AlarmStore;
-  catalog: CatalogService;
+  audioOutput: AudioOutput;
   downloadStore: DownloadStore;
-  logger: Logger;
   playback: PlaybackService;
-  sessionSetupStore: SessionSetupStore;
   trackingStore: TrackingStore;
 }
 
-/** Makes playback follow the start of a night, sleep, the alarm and the removal of a download. */
+/** Makes playback follow sleep, the alarm, the headphones and the removal of a download. */
 export function startPlaybackTriggers(dependencies: Dependencies): Unsubscribe {
-  const { catalog, logger, playback } = dependencies;
-  const { alarmStore, downloadStore, sessionSetupStore, trackingStore } = dependencies;
-
-  /** The Tracking screen reports a refusal, as no paywall or sign-in can open during a night. */
-  function playSessionTrack(): void {
-    const { sound } = sessionSetupStore.getState();
-    if (sound?.type !== 'track') return;
-    const track = catalog.findTrack(sound.id);
-    if (!track || catalog.getAvailability(track) === 'locked') return;
-    playback
-      .playTrack(track.id, sound.timerMin ?? (isNarrated(track) ? 'endOfTrack' : null))
-      .catch((error) => logger.logError(`Playing session track "${track.id}" failed.`, error));
-  }
+  const { alarmStore, audioOutput, downloadStore, playback, trackingStore } = dependencies;
 
   /** A player reopens its file when it loops or seeks, so it cannot outlive the download. */
   function stopUsingFile(trackId: string): void {
@@ -41,8 +25,9 @@ export function startPlaybackTriggers(dependencies: Dependencies): Unsubscribe {
   }
 
   const subscriptions = [
-    trackingStore.subscribe(({ session, asleepSince }, previous) => {
-      if (session && !previous.session) playSessionTrack();
+    // The system pauses only what is audible, so audio that is loading would start on the speaker.
+    audioOutput.subscribeToDisconnect(playback.pause),
+    trackingStore.subscribe(({ asleepSince }, previous) => {
       if (asleepSince !== null && previous.asleepSince === null)
         playback.handleSleepOnset(asleepSince);
     }),

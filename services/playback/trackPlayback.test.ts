@@ -46,6 +46,17 @@ test('skipping back stops at the start', async () => {
   expect(getPlayerPositionSec(app)).toBe(0);
 });
 
+test('skipping back after the end replays the last sentence', async () => {
+  const app = await playTrack('story');
+  await app.advanceTo('22:21');
+
+  app.playback.skipBy(-15);
+  await app.playback.resume();
+  await app.advanceSec(1);
+
+  expect(getPlayerPositionSec(app)).toBe(1151);
+});
+
 test('a story resumes at the start of the sentence last heard', async () => {
   const app = await playTrack('story');
   await app.advanceSec(130);
@@ -164,4 +175,14 @@ test.each([
   app.playback.pause();
 
   expect(await app.playback.resume()).toBe(expectedOutcome);
+});
+
+test('a downloaded premium story locks at expiry', async () => {
+  const app = await launchMediaApp();
+  app.grantPremium('2025-03-10T22:01Z');
+  await app.downloads.downloadTrack(app.catalog.findTrack('premium-story'));
+
+  await app.advanceTo('22:02');
+
+  expect(await app.playback.playTrack('premium-story')).toBe('locked');
 });

@@ -91,7 +91,6 @@ export function createTrackPlayback(
 
   function addChannels(track: CatalogTrack, loadedTrack: LoadedTrack): void {
     const { source, transcript, isVoiceFallback } = loadedTrack;
-    const cover = resolveCover(track, downloadStore.getState(), api);
     bookmark = isNarrated(track) ? createBookmark(dependencies, track.id, loadedTrack) : null;
     const startSec = bookmark?.getPositionSec() ?? progressStore.getState().positionSec;
     progressStore.setState({ positionSec: startSec });
@@ -101,7 +100,7 @@ export function createTrackPlayback(
     transport.showOnLockScreen({
       title: track.title,
       subtitle: track.series ?? i18n.t(`player.kinds.${track.kind}`),
-      artworkUri: typeof cover === 'string' ? cover : null,
+      artwork: resolveCover(track, downloadStore.getState(), api),
     });
     // The next piece reuses the player, as Android starts no media service in the background.
     if (transport.hasChannel(CHANNEL_ID)) transport.replaceSource(CHANNEL_ID, source);

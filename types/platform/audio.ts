@@ -16,7 +16,8 @@ export interface PlayerStatus {
 export interface LockScreenMetadata {
   title: string;
   subtitle: string;
-  artworkUri: string | null;
+  /** A URI or a bundled asset's identifier. */
+  artwork: string | number;
 }
 
 export interface AudioPlayer {
@@ -38,6 +39,8 @@ export interface AudioPlayer {
 export interface AudioOutput {
   createPlayer(source: AudioSource, options: { isLooping: boolean }): AudioPlayer;
   isAnyPlayerPlaying(): boolean;
+  /** Reports that headphones disconnected, whether or not a player exists. */
+  subscribeToDisconnect(listener: () => void): Unsubscribe;
 }
 
 export interface DeviceVoice {
