@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { getAvailability } from '@/domain/catalog/availability';
-import { buildSearchIndex, searchTracks } from '@/domain/catalog/search';
+import { createTrackSearch } from '@/domain/catalog/search';
 import { resolveCover } from '@/services/catalog/cover';
 import type { CatalogState } from '@/stores/catalogStore';
 import type { Availability, CatalogTrack } from '@/types/media';
@@ -39,10 +39,6 @@ export function useTrackSearch(
   query: string,
   getKeywords: (track: CatalogTrack) => string,
 ): CatalogTrack[] | null {
-  const isBlank = query.trim() === '';
-  const index = useMemo(
-    () => (isBlank ? null : buildSearchIndex(tracks, getKeywords)),
-    [isBlank, tracks, getKeywords],
-  );
-  return useMemo(() => index && searchTracks(index, query), [index, query]);
+  const searchTracks = useMemo(() => createTrackSearch(tracks, getKeywords), [tracks, getKeywords]);
+  return useMemo(() => (query.trim() === '' ? null : searchTracks(query)), [query, searchTracks]);
 }

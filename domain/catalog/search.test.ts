@@ -1,9 +1,9 @@
 import { buildTrack } from '@/dev/testing/mediaServer';
 
-import { buildSearchIndex, searchTracks } from './search';
+import { createTrackSearch } from './search';
 import { fromServerTrack } from './tracks';
 
-const index = buildSearchIndex(
+const searchTracks = createTrackSearch(
   [
     buildTrack('keeper', { title: 'The Keeper’s Log', summary: 'Far from any canal.' }),
     buildTrack('barge', { title: 'La péniche du canal' }),
@@ -19,9 +19,10 @@ test.each([
   ['accepts a straight apostrophe', "keeper's", ['keeper']],
   ['reads ss as ß', 'strasse', ['street']],
   ['reads half-width kana', 'ｺｵﾛｷﾞ', ['cricket']],
+  ['reads hiragana as katakana', 'こおろぎ', ['cricket']],
   ['finds keywords', 'quiet', ['street']],
   ['ranks a title before a summary', 'canal', ['barge', 'keeper']],
   ['treats pattern characters as text', '.*', []],
 ])('%s', (_, query, expectedIds) => {
-  expect(searchTracks(index, query).map(({ id }) => id)).toEqual(expectedIds);
+  expect(searchTracks(query).map(({ id }) => id)).toEqual(expectedIds);
 });
