@@ -34,27 +34,8 @@ export default function BreathingScreen(): ReactNode {
     setSettings({ ...settings, ...changes });
   }
 
-  return (
-    <Screen
-      header={<ScreenHeader title={t('library.breathing.title')} />}
-      footer={
-        <Button
-          variant={cue ? 'secondary' : 'primary'}
-          label={t(cue ? 'library.breathing.stop' : 'library.breathing.start')}
-          onPress={cue ? stop : start}
-        />
-      }
-    >
-      <SegmentedControl
-        label={t('library.breathing.pattern')}
-        options={BREATHING_PATTERN_IDS.map((value) => ({
-          value,
-          label: t(`library.breathing.patterns.${value}.name`),
-        }))}
-        value={patternId}
-        onChange={(value) => changeSettings({ patternId: value })}
-      />
-      <BreathingGuide patternId={patternId} cue={cue} isComplete={isComplete} />
+  const footer = (
+    <Column gap="md">
       {cue ? (
         <Column justify="center" style={{ height: layout.touchTarget }}>
           <KeepAwake />
@@ -78,6 +59,25 @@ export default function BreathingScreen(): ReactNode {
           ))}
         </Row>
       )}
+      <Button
+        variant={cue ? 'secondary' : 'primary'}
+        label={t(cue ? 'library.breathing.stop' : 'library.breathing.start')}
+        onPress={cue ? stop : start}
+      />
+    </Column>
+  );
+  return (
+    <Screen header={<ScreenHeader title={t('library.breathing.title')} />} footer={footer}>
+      <SegmentedControl
+        label={t('library.breathing.pattern')}
+        options={BREATHING_PATTERN_IDS.map((value) => ({
+          value,
+          label: t(`library.breathing.patterns.${value}.name`),
+        }))}
+        value={patternId}
+        onChange={(value) => changeSettings({ patternId: value })}
+      />
+      <BreathingGuide patternId={patternId} cue={cue} isComplete={isComplete} />
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ import { LIBRARY_KINDS, type CollectionFilter } from '@/types/library';
 export default function CollectionScreen(): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { formatCategory } = useTrackText();
+  const { formatCategory, describeTrack, describePiece } = useTrackText();
   const { category, series, favorites, ...params } = useLocalSearchParams<CollectionFilter>();
   const kind = LIBRARY_KINDS.find((candidate) => candidate === params.kind) ?? 'story';
   const catalogTracks = useCatalog((state) => state.tracks);
@@ -29,6 +29,7 @@ export default function CollectionScreen(): ReactNode {
     : selectTracks(catalogTracks, { kind, category, series }, language);
   const listTitle = favorites ? t('library.favorites.title') : t(`library.tabs.${kind}`);
   const title = series ?? (category === undefined ? listTitle : formatCategory(category));
+  const isAlbum = kind === 'music' && series !== undefined;
 
   const noFavorites = (
     <EmptyState
@@ -42,6 +43,8 @@ export default function CollectionScreen(): ReactNode {
     <Screen header={<ScreenHeader title={title} />} isScrollable={false}>
       <TrackList
         tracks={tracks}
+        isNumbered={isAlbum}
+        getCaption={isAlbum ? describePiece : describeTrack}
         header={series === undefined ? undefined : <SeriesHeader tracks={tracks} />}
         emptyState={favorites ? noFavorites : <EmptyLibrary kind={kind} />}
       />

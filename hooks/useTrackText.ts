@@ -16,6 +16,8 @@ interface TrackText {
   formatLength(durationSec: number): string;
   /** Length, part or theme, and the language where it differs from the Library's. */
   describeTrack(track: CatalogTrack): string;
+  /** Length and summary, for a piece listed in its own collection. */
+  describePiece(track: CatalogTrack): string;
 }
 
 export function joinDetails(details: (string | null | undefined)[]): string {
@@ -65,6 +67,10 @@ export function useTrackText(): TrackText {
       ]);
     }
 
-    return { formatCategory, formatAgeRange, formatLength, describeTrack };
+    function describePiece({ durationSec, summary }: CatalogTrack): string {
+      return joinDetails([formatLength(durationSec ?? 0), summary]);
+    }
+
+    return { formatCategory, formatAgeRange, formatLength, describeTrack, describePiece };
   }, [formatter, languageFilter, t]);
 }

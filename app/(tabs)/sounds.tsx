@@ -2,12 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CatalogStatusBanner } from '@/components/library/CatalogStatusBanner';
 import { CategoryGrid } from '@/components/sound/CategoryGrid';
 import { LockedSoundSheet } from '@/components/sound/LockedSoundSheet';
 import { NoSounds } from '@/components/sound/NoSounds';
-import { SoundTile } from '@/components/sound/SoundTile';
+import { SOUND_TILE_MARGIN, SoundTile } from '@/components/sound/SoundTile';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -19,17 +20,20 @@ import { useContentPadding } from '@/hooks/useContentPadding';
 import { useMediaAction } from '@/hooks/useMediaAction';
 import { useServices } from '@/hooks/useServices';
 import { useSoundBrowser } from '@/hooks/useSoundBrowser';
-import { spacing } from '@/theme';
+import { useSoundColumnCount } from '@/hooks/useSoundColumnCount';
+import { layout, spacing } from '@/theme';
 import type { CatalogTrack } from '@/types/media';
 
-const COLUMN_COUNT = 4;
+/** A tile has its own margin, so the grid is wider than the rest of the content. */
+const GRID_MARGIN = layout.screenMargin - SOUND_TILE_MARGIN;
 
 export default function SoundsScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const { catalog, playback } = useServices();
   const runAction = useMediaAction();
-  const contentPadding = useContentPadding();
+  const { paddingBottom } = useContentPadding();
+  const columnCount = useSoundColumnCount(GRID_MARGIN);
   const { categories, category, query, isSearching, sounds, heading, setCategory, setQuery } =
     useSoundBrowser();
   const [lockedTrack, setLockedTrack] = useState<CatalogTrack | null>(null);
@@ -61,7 +65,7 @@ export default function SoundsScreen(): ReactNode {
     </>
   );
   const listHeader = (
-    <Column gap="md" style={{ paddingBottom: spacing.md }}>
+    <Column gap="md" style={styles.inset}>
       <CatalogStatusBanner />
       {!isSearching && (
         <CategoryGrid
@@ -86,14 +90,16 @@ export default function SoundsScreen(): ReactNode {
     <Screen isScrollable={false} header={header}>
       <FlashList
         data={sounds}
-        numColumns={COLUMN_COUNT}
+        numColumns={columnCount}
         keyExtractor={(track) => track.id}
         renderItem={({ item }) => <SoundTile track={item} onPress={toggleLayer} />}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
-          <NoSounds isSearching={isSearching} onClearSearch={() => setQuery('')} />
+          <Column style={styles.inset}>
+            <NoSounds isSearching={isSearching} onClearSearch={() => setQuery('')} />
+          </Column>
         }
-        contentContainerStyle={contentPadding}
+        contentContainerStyle={{ paddingBottom, paddingHorizontal: GRID_MARGIN }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -109,3 +115,7 @@ export default function SoundsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: SOUND_TILE_MARGIN, paddingBottom: spacing.md },
+});

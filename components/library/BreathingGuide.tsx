@@ -12,7 +12,9 @@ import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-const CIRCLE_HEIGHT_FRACTION = 0.38;
+/** What the header, the prompt and the controls take of the screen. */
+const RESERVED_HEIGHT = 430;
+const MIN_CIRCLE_SIZE = 200;
 
 interface BreathingGuideProps {
   patternId: BreathingPatternId;
@@ -24,7 +26,10 @@ export function BreathingGuide({ patternId, cue, isComplete }: BreathingGuidePro
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { width, height } = useSafeAreaFrame();
-  const size = Math.min(width - 2 * layout.screenMargin, height * CIRCLE_HEIGHT_FRACTION);
+  const size = Math.min(
+    width - 2 * layout.screenMargin,
+    Math.max(MIN_CIRCLE_SIZE, height - RESERVED_HEIGHT),
+  );
   const prompt = t(
     `library.breathing.prompts.${cue?.action ?? (isComplete ? 'complete' : 'ready')}`,
   );
@@ -43,7 +48,7 @@ export function BreathingGuide({ patternId, cue, isComplete }: BreathingGuidePro
         )}
       </BreathingCircle>
       <Column gap="xs">
-        <Text role="heading" variant="titleLarge" align="center">
+        <Text role="heading" variant="title" align="center">
           {prompt}
         </Text>
         <Text color="textSecondary" align="center">

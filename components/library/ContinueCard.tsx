@@ -38,7 +38,7 @@ export function ContinueCard({ track, progress }: StartedTrack): ReactNode {
       <Row gap="md">
         <TrackArtwork track={track} badgeInset={2} style={styles.artwork} />
         <Column fill gap="xs">
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {track.title}
           </Text>
           <TrackCaption

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,10 +8,11 @@ import { colors, radii, spacing } from '@/theme';
 import type { LibraryKind } from '@/types/library';
 import type { CatalogTrack } from '@/types/media';
 
+import { CoverCaption } from './CoverCaption';
 import { TrackArtwork } from './TrackArtwork';
 import { TrackCaption } from './TrackCaption';
 import { IconBadge } from '../ui/IconBadge';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -29,12 +29,7 @@ export function FeaturedCard({
   return (
     <Touchable style={styles.card} onPress={() => openTrack(track)}>
       <TrackArtwork track={track} badgeInset={spacing.md} style={StyleSheet.absoluteFill} />
-      <LinearGradient
-        colors={[colors.backgroundClear, colors.scrim, colors.scrim]}
-        locations={[0.38, 0.68, 1]}
-        style={StyleSheet.absoluteFill}
-      />
-      <Row gap="md">
+      <CoverCaption fadeHeight={64} style={styles.caption}>
         <Column fill>
           <Text variant="overline" color="accent">
             {t(`library.featured.${kind}`)}
@@ -45,7 +40,7 @@ export function FeaturedCard({
           <TrackCaption track={track} />
         </Column>
         <IconBadge icon="play" tone={isPlayable ? 'primary' : 'onImage'} size={52} />
-      </Row>
+      </CoverCaption>
     </Touchable>
   );
 }
@@ -54,8 +49,15 @@ const styles = StyleSheet.create({
   card: {
     minHeight: 256,
     justifyContent: 'flex-end',
-    padding: spacing.lg,
+    paddingTop: 2 * spacing.xxl,
     overflow: 'hidden',
     borderRadius: radii.card,
+  },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: 0,
   },
 });

@@ -107,9 +107,7 @@ export function FeedSection({
     case 'breathing':
       return <BreathingSection />;
     case 'musicCollections':
-      return (
-        <MusicShelf title={formatCategory(section.category)} collections={section.collections} />
-      );
+      return <MusicShelf category={section.category} collections={section.collections} />;
     case 'category': {
       const { category, tracks } = section;
       return (

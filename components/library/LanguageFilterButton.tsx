@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PixelRatio } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useLanguageFilter } from '@/hooks/useLibrary';
 import { useServices } from '@/hooks/useServices';
@@ -9,12 +11,18 @@ import { LANGUAGES } from '@/types/profile';
 
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { OptionList } from '../ui/OptionList';
+
+/** On a narrower screen, the label would truncate the title beside it. */
+const MIN_LABELLED_WIDTH = 375;
 
 export function LanguageFilterButton(): ReactNode {
   const { t } = useTranslation();
   const { mediaPreferencesStore } = useServices();
   const language = useLanguageFilter();
+  const hasRoomForLabel =
+    useSafeAreaFrame().width >= MIN_LABELLED_WIDTH * PixelRatio.getFontScale();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectLanguage(libraryLanguage: LanguageFilter): void {
@@ -22,15 +30,18 @@ export function LanguageFilterButton(): ReactNode {
     setIsOpen(false);
   }
 
+  const action = {
+    icon: 'globe-outline',
+    label: language === 'all' ? t('library.language.allShort') : LANGUAGE_NAMES[language],
+    onPress: () => setIsOpen(true),
+  } as const;
   return (
     <>
-      <Button
-        variant="secondary"
-        size="small"
-        icon="globe-outline"
-        label={language === 'all' ? t('library.language.allShort') : LANGUAGE_NAMES[language]}
-        onPress={() => setIsOpen(true)}
-      />
+      {hasRoomForLabel ? (
+        <Button variant="secondary" size="small" {...action} />
+      ) : (
+        <IconButton {...action} />
+      )}
       {isOpen && (
         <BottomSheet title={t('library.language.title')} onClose={() => setIsOpen(false)}>
           <OptionList<LanguageFilter>

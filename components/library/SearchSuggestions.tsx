@@ -1,16 +1,18 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { selectTracks } from '@/domain/library/collections';
 import { groupByCategory } from '@/domain/library/sections';
 import { useLanguageFilter } from '@/hooks/useLibrary';
 import { useTrackText } from '@/hooks/useTrackText';
+import { spacing } from '@/theme';
 import { LIBRARY_KINDS } from '@/types/library';
 import type { CatalogTrack } from '@/types/media';
 
 import { SectionTitle } from './SectionTitle';
-import { Button } from '../ui/Button';
+import { ThemeTile } from './ThemeTile';
 import { Column, Row } from '../ui/Stack';
 
 /** The themes of `tracks`, for a user who has not typed anything yet. */
@@ -27,17 +29,17 @@ export function SearchSuggestions({ tracks }: { tracks: CatalogTrack[] }): React
         return (
           <Column key={kind}>
             <SectionTitle title={t(`library.tabs.${kind}`)} />
-            <Row wrap gap="sm">
-              {groups.map(([category]) => (
-                <Button
-                  key={category}
-                  variant="secondary"
-                  size="small"
-                  label={formatCategory(category)}
-                  onPress={() =>
-                    router.navigate({ pathname: '/collection', params: { kind, category } })
-                  }
-                />
+            <Row wrap style={styles.grid}>
+              {groups.map(([category, [coverTrack]]) => (
+                <View key={category} style={styles.cell}>
+                  <ThemeTile
+                    coverTrack={coverTrack}
+                    label={formatCategory(category)}
+                    onPress={() =>
+                      router.navigate({ pathname: '/collection', params: { kind, category } })
+                    }
+                  />
+                </View>
               ))}
             </Row>
           </Column>
@@ -46,3 +48,8 @@ export function SearchSuggestions({ tracks }: { tracks: CatalogTrack[] }): React
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { margin: -spacing.xs },
+  cell: { width: '50%', padding: spacing.xs },
+});

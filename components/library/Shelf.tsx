@@ -6,6 +6,8 @@ import { layout, spacing } from '@/theme';
 
 import { SectionTitle, type SectionTitleProps } from './SectionTitle';
 
+/** A shelf is not virtualized; "See all" opens a list that is. */
+export const MAX_TILE_COUNT = 8;
 /** Part of a third tile shows that the shelf scrolls. */
 const VISIBLE_TILE_COUNT = 2.25;
 

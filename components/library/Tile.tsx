@@ -20,7 +20,7 @@ export function Tile({ coverTrack, title, caption, onPress }: TileProps): ReactN
   return (
     <Touchable onPress={onPress}>
       <TrackArtwork track={coverTrack} style={styles.artwork} />
-      <Text variant="bodyStrong" numberOfLines={2}>
+      <Text variant="bodyStrong" numberOfLines={3}>
         {title}
       </Text>
       <TrackCaption track={coverTrack} text={caption} />

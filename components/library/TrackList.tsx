@@ -13,18 +13,31 @@ interface TrackListProps {
   /** Shown only with tracks. */
   header?: ReactElement;
   emptyState: ReactElement;
+  isNumbered?: boolean;
   getCaption?(track: CatalogTrack): string;
 }
 
 /** The body of a pushed screen that lists tracks, with its own mini player. */
-export function TrackList({ tracks, header, emptyState, getCaption }: TrackListProps): ReactNode {
+export function TrackList({
+  tracks,
+  header,
+  emptyState,
+  isNumbered,
+  getCaption,
+}: TrackListProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <>
       <FlashList
         data={tracks}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <TrackRow track={item} caption={getCaption?.(item)} />}
+        renderItem={({ item, index }) => (
+          <TrackRow
+            track={item}
+            number={isNumbered ? index + 1 : undefined}
+            caption={getCaption?.(item)}
+          />
+        )}
         ListHeaderComponent={tracks.length > 0 ? header : null}
         ListEmptyComponent={emptyState}
         keyboardDismissMode="on-drag"

@@ -12,12 +12,20 @@ import type { CatalogTrack } from '@/types/media';
 import { DownloadControl } from './DownloadControl';
 import { TrackArtwork } from './TrackArtwork';
 import { TrackCaption } from './TrackCaption';
+import { TrackNumber } from './TrackNumber';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export function TrackRow({ track, caption }: { track: CatalogTrack; caption?: string }): ReactNode {
+interface TrackRowProps {
+  track: CatalogTrack;
+  caption?: string;
+  /** Shown in place of the cover. */
+  number?: number;
+}
+
+export function TrackRow({ track, caption, number }: TrackRowProps): ReactNode {
   const { t } = useTranslation();
   const { openTrack, openReader } = useOpenTrack();
   const { id, kind, title } = track;
@@ -26,9 +34,13 @@ export function TrackRow({ track, caption }: { track: CatalogTrack; caption?: st
   return (
     <Row>
       <Touchable style={styles.summary} onPress={() => openTrack(track)}>
-        <TrackArtwork track={track} badgeInset={spacing.xs} style={styles.artwork} />
+        {number === undefined ? (
+          <TrackArtwork track={track} badgeInset={spacing.xs} style={styles.artwork} />
+        ) : (
+          <TrackNumber track={track} number={number} />
+        )}
         <Column fill>
-          <Text variant="bodyStrong" color={isActive ? 'primaryText' : 'text'} numberOfLines={2}>
+          <Text variant="bodyStrong" color={isActive ? 'primaryText' : 'text'} numberOfLines={3}>
             {title}
           </Text>
           <Row gap="xs">

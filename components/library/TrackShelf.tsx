@@ -6,10 +6,8 @@ import { useTrackText } from '@/hooks/useTrackText';
 import type { CollectionFilter } from '@/types/library';
 import type { CatalogTrack } from '@/types/media';
 
-import { Shelf } from './Shelf';
+import { MAX_TILE_COUNT, Shelf } from './Shelf';
 import { Tile } from './Tile';
-
-const MAX_TILE_COUNT = 8;
 
 interface TrackShelfProps {
   title: string;

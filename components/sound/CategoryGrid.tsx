@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { chunk } from 'simple-statistics';
 
@@ -15,12 +15,15 @@ import { Touchable } from '../ui/Touchable';
 const ROW_COUNT = 2;
 /** The part of a column at the edge shows that the grid scrolls. */
 const VISIBLE_COLUMN_COUNT = 3.3;
+/** Leaves room for sounds below the grid on a short phone. */
+const MAX_TILE_HEIGHT_FRACTION = 0.13;
 const OUTLINE_WIDTH = 2;
 
 export function CategoryGrid({ label, options, value, onChange }: ChoiceProps<string>): ReactNode {
-  const tileSize = Math.round(
-    (useSafeAreaFrame().width - layout.screenMargin) / VISIBLE_COLUMN_COUNT,
-  );
+  const frame = useSafeAreaFrame();
+  const tileSize = (frame.width - layout.screenMargin) / VISIBLE_COLUMN_COUNT;
+  const width = Math.round(tileSize * Math.max(1, PixelRatio.getFontScale()));
+  const height = Math.round(Math.min(tileSize, frame.height * MAX_TILE_HEIGHT_FRACTION));
   return (
     <ScrollView
       horizontal
@@ -40,7 +43,7 @@ export function CategoryGrid({ label, options, value, onChange }: ChoiceProps<st
               hasHaptics
               style={[
                 styles.tile,
-                { width: tileSize, height: tileSize },
+                { width, minHeight: height },
                 option.value === value && styles.selectedTile,
               ]}
               onPress={() => onChange(option.value)}
@@ -55,7 +58,7 @@ export function CategoryGrid({ label, options, value, onChange }: ChoiceProps<st
                   colors={[colors.backgroundClear, colors.scrim]}
                   style={styles.caption}
                 >
-                  <Text variant="captionStrong" numberOfLines={2} adjustsFontSizeToFit>
+                  <Text variant="captionStrong" numberOfLines={2}>
                     {option.label}
                   </Text>
                 </LinearGradient>
@@ -78,6 +81,11 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
   },
   selectedTile: { borderColor: colors.primaryText },
-  artwork: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', borderRadius: radii.medium },
+  artwork: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radii.medium,
+  },
   caption: { padding: spacing.sm, paddingTop: spacing.lg },
 });

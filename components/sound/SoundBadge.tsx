@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 
 import { isBundled } from '@/domain/catalog/tracks';
 import { useServices } from '@/hooks/useServices';
-import { colors, radii, spacing } from '@/theme';
 import type { Availability, CatalogTrack } from '@/types/media';
 
 import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';
 
 const BADGE_SIZE = 22;
+const RING_SIZE = 16;
 const ICON_SIZE = 12;
 
 interface SoundBadgeProps {
@@ -29,7 +29,7 @@ export function SoundBadge({ track, availability }: SoundBadgeProps): ReactNode 
       return <Icon name="lock-closed" size={ICON_SIZE} color="accent" />;
     if (availability === 'unavailableOffline')
       return <Icon name="cloud-offline" size={ICON_SIZE} color="textMuted" />;
-    if (percent !== undefined) return <ProgressRing fraction={percent / 100} size={BADGE_SIZE} />;
+    if (percent !== undefined) return <ProgressRing fraction={percent / 100} size={RING_SIZE} />;
     return isStored && <Icon name="arrow-down" size={ICON_SIZE} color="success" />;
   }
 
@@ -40,13 +40,11 @@ export function SoundBadge({ track, availability }: SoundBadgeProps): ReactNode 
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: 0,
-    right: -spacing.xs,
+    top: 2,
+    right: 2,
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.background,
   },
 });

@@ -13,7 +13,8 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const PAD_SIZE = 64;
+export const SOUND_TILE_MARGIN = spacing.xs;
+const PAD_HEIGHT = 64;
 
 interface SoundTileProps {
   track: CatalogTrack;
@@ -54,13 +55,12 @@ export function SoundTile({ track, onPress }: SoundTileProps): ReactNode {
         variant="label"
         color={isInMix ? 'text' : 'textSecondary'}
         align="center"
-        numberOfLines={2}
-        adjustsFontSizeToFit
+        numberOfLines={3}
       >
         {title}
       </Text>
       {isUnavailable && (
-        <Text variant="label" color="accent" align="center">
+        <Text variant="label" color="textMuted" align="center">
           {t('library.unavailableOffline')}
         </Text>
       )}
@@ -69,14 +69,13 @@ export function SoundTile({ track, onPress }: SoundTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', paddingHorizontal: 2, paddingBottom: spacing.lg },
-  padArea: { marginBottom: spacing.sm },
+  tile: { paddingBottom: spacing.lg },
+  padArea: { marginHorizontal: SOUND_TILE_MARGIN, marginBottom: spacing.sm },
   pad: {
-    width: PAD_SIZE,
-    height: PAD_SIZE,
+    height: PAD_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.card,
+    borderRadius: radii.medium,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.control,
