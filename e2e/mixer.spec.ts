@@ -153,16 +153,18 @@ test('a mix is dragged to a new position', async ({ page, phone }) => {
   await expect(handles.first()).toHaveAccessibleName('Reorder Second');
 });
 
-test('a starter mix chosen in Session Setup plays when the night starts', async ({
+test('a mix paused in My Mixes resumes with the time left on its timer', async ({
   page,
   phone,
 }) => {
-  await phone.launch('/setup');
-  await phone.pressButton(/^Fall asleep to/);
-  await page.getByRole('radio', { name: 'Beach at night' }).click();
-  await phone.pressButton('Done');
+  await phone.pressButton('My mixes');
+  await phone.pressButton('Play Beach at night');
+  await expect.poll(() => listAudibleVolumes(page)).toHaveLength(2);
+  await phone.advanceMinutes(10.2);
+  await page.getByRole('button', { name: 'Pause' }).first().click();
 
-  await phone.pressButton('Start');
+  await phone.pressButton('Play Beach at night');
 
-  await expect(page.getByText('2 sounds · 30 min left')).toBeVisible();
+  await expect.poll(() => listAudibleVolumes(page)).toHaveLength(2);
+  await expect(page.getByRole('region', { name: 'Now playing' })).toContainText('20 min left');
 });

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { test } from './fixtures';
-import { KIDS_STORY, PREMIUM_STORY, STORY, waitUntilPlaying } from '../support/library';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
 
-const selectTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name, exact: true }).click();
+import { test } from './fixtures';
+import { KIDS_STORY, PREMIUM_STORY, selectTab, STORY, waitUntilPlaying } from '../support/library';
+
 const closeSheet = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
@@ -25,9 +25,8 @@ test('browsing', async ({ page, phone, t, capture }) => {
   await phone.pressButton(t('player.play'));
   await waitUntilPlaying(page);
   await capture('player-music');
-  await phone.pressButton(t('common.close'));
-  await phone.pressButton(t('common.back'));
-  await phone.pressButton(/^(English|Deutsch|日本語)$/);
+  await phone.launch('/library');
+  await phone.pressButton(new RegExp(`^(${Object.values(LANGUAGE_NAMES).join('|')})$`));
   await capture('library-language');
   await closeSheet(page, t('common.close'));
   await phone.pressButton(t('library.search.label'));
@@ -91,6 +90,7 @@ test('a kids’ story', async ({ page, phone, t, capture }) => {
   await capture('player-voice');
   await page.getByRole('radio').nth(1).click();
   await page.getByText(t('player.voice.fallback')).waitFor();
+  await waitUntilPlaying(page);
   await capture('player-voice-fallback');
   await phone.pressButton(t('player.lock.action'));
   await capture('player-screen-lock');

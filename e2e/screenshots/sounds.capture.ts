@@ -7,7 +7,10 @@ test('sounds and mixer', async ({ page, phone, t, capture }) => {
   await phone.pressButton(t('mixer.empty.action'));
   for (const index of [2, 1, 0]) await page.getByRole('checkbox').nth(index).click();
   await capture('sounds');
-  await page.getByRole('checkbox').nth(6).click();
+  await page
+    .getByRole('checkbox', { name: t('sounds.lockedLabel', { title: '' }) })
+    .first()
+    .click();
   await capture('sounds-locked');
   await phone.pressButton(t('common.close'));
   await page.getByRole('radio', { name: t('sounds.categories.brainwave') }).click();
