@@ -10,6 +10,13 @@ async function playMix(overrides?) {
   return app;
 }
 
+async function playMixWithFailingLayer() {
+  const app = await launchMediaApp();
+  jest.spyOn(app.server, 'sendAudio').mockReturnValueOnce(new Response(null, { status: 500 }));
+  await app.playback.playMix(buildMixRequest({ layers: buildLayers('wind', 'rain-light') }));
+  return app;
+}
+
 test('a layer plays at its volume times the master volume', async () => {
   const app = await playMix();
 
@@ -64,16 +71,17 @@ test('a loop plays from a local file, and continues when the network is lost', a
   expect(app.listAudibleVolumes()).toEqual([50]);
 });
 
-test('a layer that fails to load does not stop the others, and can be retried', async () => {
-  const app = await launchMediaApp();
-  const { sendAudio } = app.server;
-  app.server.sendAudio = () => new Response(null, { status: 500 });
+test('a layer that fails to load does not stop the others', async () => {
+  const app = await playMixWithFailingLayer();
 
-  await app.playback.playMix(buildMixRequest({ layers: buildLayers('wind', 'rain-light') }));
   expect(listLayerStatuses(app)).toEqual(['failed', 'ready']);
+});
 
-  app.server.sendAudio = sendAudio;
+test('adding a failed layer again retries it', async () => {
+  const app = await playMixWithFailingLayer();
+
   await app.playback.addLayer('wind');
+
   expect(app.listAudibleVolumes()).toEqual([50, 50]);
 });
 
