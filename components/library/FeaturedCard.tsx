@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAvailability } from '@/hooks/useCatalog';
 import { useOpenTrack } from '@/hooks/useOpenTrack';
-import { colors, radii, spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 import type { LibraryKind } from '@/types/library';
 import type { CatalogTrack } from '@/types/media';
 

@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { chunk } from 'simple-statistics';
 import { getCategoryArt } from '@/data/soundCategories';
 import { colors, layout, radii, spacing } from '@/theme';
 
+import { CoverCaption } from '../library/CoverCaption';
 import type { ChoiceProps } from '../ui/OptionList';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -54,14 +54,11 @@ export function CategoryGrid({ label, options, value, onChange }: ChoiceProps<st
                   source={getCategoryArt(option.value)}
                   style={StyleSheet.absoluteFill}
                 />
-                <LinearGradient
-                  colors={[colors.backgroundClear, colors.scrim]}
-                  style={styles.caption}
-                >
+                <CoverCaption fadeHeight={spacing.xl} style={styles.caption}>
                   <Text variant="captionStrong" numberOfLines={2}>
                     {option.label}
                   </Text>
-                </LinearGradient>
+                </CoverCaption>
               </View>
             </Touchable>
           ))}
@@ -87,5 +84,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.medium,
   },
-  caption: { padding: spacing.sm, paddingTop: spacing.lg },
+  caption: { padding: spacing.sm, paddingTop: 0 },
 });

@@ -16,10 +16,11 @@ const ICON_SIZE = 12;
 interface SoundBadgeProps {
   track: CatalogTrack;
   availability: Availability;
+  isInMix: boolean;
 }
 
 /** Marks a sound as locked, unavailable, downloading or stored on the phone. */
-export function SoundBadge({ track, availability }: SoundBadgeProps): ReactNode {
+export function SoundBadge({ track, availability, isInMix }: SoundBadgeProps): ReactNode {
   const { store } = useServices().downloads;
   const percent = useStore(store, ({ percents }) => percents.get(track.id));
   const isStored = useStore(store, ({ completed }) => completed.has(track.id)) || isBundled(track);
@@ -30,7 +31,9 @@ export function SoundBadge({ track, availability }: SoundBadgeProps): ReactNode 
     if (availability === 'unavailableOffline')
       return <Icon name="cloud-offline" size={ICON_SIZE} color="textMuted" />;
     if (percent !== undefined) return <ProgressRing fraction={percent / 100} size={RING_SIZE} />;
-    return isStored && <Icon name="arrow-down" size={ICON_SIZE} color="success" />;
+    return (
+      isStored && <Icon name="arrow-down" size={ICON_SIZE} color={isInMix ? 'text' : 'success'} />
+    );
   }
 
   const mark = renderMark();

@@ -49,7 +49,7 @@ export function SoundTile({ track, onPress }: SoundTileProps): ReactNode {
         >
           <Icon name={getSoundIcon(track)} size={26} color={isInMix ? 'text' : 'primaryText'} />
         </View>
-        <SoundBadge track={track} availability={availability} />
+        <SoundBadge track={track} availability={availability} isInMix={isInMix} />
       </View>
       <Text
         variant="label"
