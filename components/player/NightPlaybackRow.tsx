@@ -58,7 +58,7 @@ export function NightPlaybackRow(): ReactNode {
       </Text>
     );
   }
-  // After a relaunch the sound waits for a tap, so that it wakes no one.
+  // A sound that becomes available later waits for a tap, so that it wakes no one.
   const playSound = (): void => runAction(() => sessionSound.playSound(sound));
   return (
     <PlaybackRow
