@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     minHeight: layout.touchTarget - 2 * spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
