@@ -3,7 +3,10 @@ import { listTrackSources } from './sources';
 import type { RenderTask } from './worker';
 import { createWorkerPool } from './workerPool';
 
-export interface LibraryOptions extends Omit<BuildOptions, 'sources' | 'writeTrack'> {
+export interface LibraryOptions extends Omit<
+  BuildOptions,
+  'sources' | 'concurrency' | 'writeTrack'
+> {
   /** Defaults to the number of cores. */
   workerCount?: number;
 }
@@ -21,6 +24,7 @@ export async function buildLibrary({
     return await buildPack({
       ...options,
       sources: listTrackSources(),
+      concurrency: pool.maxThreads,
       writeTrack: ({ source, files }, outputDirectory) =>
         pool.run({ id: source.metadata.id, files, outputDirectory }),
     });

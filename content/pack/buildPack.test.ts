@@ -52,6 +52,23 @@ test('packs a recording with a 10 s preview, a 900 px cover and its transcript',
   expect(readFileSync(pack.getPath(transcript), 'utf8')).toBe('{"sentences":[]}');
 });
 
+test('finishes a free track before it starts a premium one', async () => {
+  const events = [];
+  await buildPack({
+    sources: [
+      buildSource({ id: 'premium', premium: true }),
+      buildSource({ id: 'free', premium: false }),
+    ],
+    outputDirectory: createTemporaryDirectory(),
+    async writeTrack(track, outputDirectory) {
+      events.push(`start ${track.source.metadata.id}`);
+      await writeTrack(track, outputDirectory);
+      events.push(`end ${track.source.metadata.id}`);
+    },
+  });
+  expect(events).toEqual(['start free', 'end free', 'start premium', 'end premium']);
+});
+
 test('renders nothing on a second run', async () => {
   const pack = createPack();
   await pack.build([buildSource()]);

@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import pLimit from 'p-limit';
+
 import { createPackDirectories, removeStaleFiles, writeManifest } from './packFiles';
 import { type PlannedTrack, planTracks } from './plan';
 import { sortForRendering } from './renderOrder';
@@ -13,7 +15,8 @@ export interface BuildOptions {
   outputDirectory: string;
   /** Renders only these tracks. Other finished tracks stay in the pack. */
   onlyIds?: string[];
-  /** Called at once for every pending track, in render order; it must queue the work. */
+  /** How many tracks are written at a time; one by default. */
+  concurrency?: number;
   writeTrack(track: PlannedTrack, outputDirectory: string): Promise<void>;
   onProgress?(completedCount: number, totalCount: number): void;
 }
@@ -40,7 +43,7 @@ async function createEntry(
 
 /** Renders the missing tracks. A failing track does not stop the others; it is thrown at the end. */
 export async function buildPack(options: BuildOptions): Promise<BuildResult> {
-  const { sources, outputDirectory, onlyIds, writeTrack, onProgress } = options;
+  const { sources, outputDirectory, onlyIds, concurrency = 1, writeTrack, onProgress } = options;
   const plan = planTracks(sources);
   const selected = selectByIds(plan, onlyIds, (track) => track.source.metadata.id);
   const entries = new Map<PlannedTrack, ManifestTrack>();
@@ -70,7 +73,10 @@ export async function buildPack(options: BuildOptions): Promise<BuildResult> {
 
   if (pending.length > 0) onProgress?.(0, pending.length);
   const timer = setInterval(publishManifest, MANIFEST_INTERVAL_MS);
-  await Promise.all(pending.map(renderTrack)).finally(() => clearInterval(timer));
+  // A worker pool's own queue does not keep the render order.
+  const enqueue = pLimit(concurrency);
+  const renders = pending.map((track) => enqueue(renderTrack, track));
+  await Promise.all(renders).finally(() => clearInterval(timer));
   publishManifest();
   if (failures.length > 0) throw new Error(failures.join('\n'));
   return { tracks: listEntries(), renderedCount: pending.length };
