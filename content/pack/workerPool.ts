@@ -12,6 +12,8 @@ export function createWorkerPool<Task, Result>(
     name: 'runTask',
     workerData: { moduleUrl: moduleUrl.href },
     minThreads: 0,
+    // A worker outlasts the gap between two tasks, so it loads its modules and soundfont once.
+    idleTimeout: 10_000,
     maxThreads: workerCount,
     // The encoders run in nested threads, which need the worker's event loop to shut down.
     atomics: 'disabled',
