@@ -10,7 +10,7 @@ export const colors = {
   cardOnImage: '#1b2140e6',
   sheet: '#222845',
   control: '#ffffff14',
-  controlOnImage: '#0b0f1966',
+  controlOnImage: '#0b0f1999',
   border: '#ffffff1a',
   borderStrong: '#ffffff66',
   track: '#ffffff24',

@@ -35,7 +35,7 @@ export interface EpochSignals {
   sound: EpochSound | null;
 }
 
-/** The specification's MotionSample, with everything needed to score a night again. */
+/** A stored epoch, with everything needed to score a night again. */
 export interface Epoch extends EpochSignals {
   start: Timestamp;
 }

@@ -18,7 +18,7 @@ export function OptionList<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   return (
-    <Column role="radiogroup" aria-label={label} gap="xs">
+    <Column role="radiogroup" aria-label={label} gap="sm">
       {options.map((option) => (
         <RadioRow
           key={String(option.value)}

@@ -7,7 +7,7 @@ export interface LibraryOptions extends Omit<
   BuildOptions,
   'sources' | 'concurrency' | 'writeTrack'
 > {
-  /** Defaults to the number of cores. */
+  /** Defaults to the number of cores, up to four. */
   workerCount?: number;
 }
 

@@ -2,10 +2,13 @@ import { availableParallelism } from 'node:os';
 
 import { Piscina } from 'piscina';
 
+/** A worker that renders music holds over 1 GB. */
+const MAX_DEFAULT_WORKER_COUNT = 4;
+
 /** Runs the `runTask` export of a TypeScript module on worker threads that start on demand. */
 export function createWorkerPool<Task, Result>(
   moduleUrl: URL,
-  workerCount = availableParallelism(),
+  workerCount = Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT),
 ): Piscina<Task, Result> {
   return new Piscina({
     filename: new URL('workerEntry.mjs', import.meta.url).href,

@@ -136,3 +136,13 @@ test('drift lowers each layer by a different amount', async () => {
 
   expect(app.listAudibleVolumes()).toEqual([70, 28, 17]);
 });
+
+test('a free layer does not resume a paused premium mix after expiry', async () => {
+  const app = await launchMediaApp();
+  app.grantPremium('2025-03-10T22:01Z');
+  await app.playback.addLayer('premium-sound');
+  await app.advanceTo('22:02');
+  app.playback.pause();
+
+  expect(await app.playback.addLayer('rain-light')).toBe('locked');
+});

@@ -87,6 +87,13 @@ export function createPlaybackService(dependencies: Dependencies): PlaybackServi
     return activeMix ? mixPlayback.resume() : 'cancelled';
   }
 
+  /** Adding a layer resumes a paused mix, so it is locked whenever resuming is. */
+  async function addLayer(trackId: string): Promise<MediaOutcome> {
+    const { activeMix, isPlaying } = store.getState();
+    if (activeMix && !isPlaying && isResumeLocked()) return 'locked';
+    return mixPlayback.controls.addLayer(trackId);
+  }
+
   async function playTrack(trackId: string, timer?: TimerSetting): Promise<MediaOutcome> {
     if (store.getState().activeTrack?.track.id === trackId) {
       if (timer !== undefined) transport.setTimer(timer);
@@ -124,6 +131,7 @@ export function createPlaybackService(dependencies: Dependencies): PlaybackServi
     ...mixPlayback.controls,
     store,
     progressStore,
+    addLayer,
     playTrack,
     resume,
     stop,
