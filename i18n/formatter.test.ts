@@ -31,5 +31,7 @@ it.each([
 it('allows a line break in a date range only at its dash', () => {
   const range = { firstDate: '2025-01-10', lastDate: '2025-01-11' };
 
-  expect(buildFormatter('en-GB').formatDateRange(range, 'weekdayDayMonth').split(' ')).toHaveLength(3);
+  expect(buildFormatter('en-GB').formatDateRange(range, 'weekdayDayMonth').split(' ')).toHaveLength(
+    3,
+  );
 });

@@ -68,7 +68,7 @@ export function createFormatter(
   const numberFormats: Intl.NumberFormat[] = [];
 
   const formatMinuteOfDay = (minute: number): string =>
-    timeFormat.format(Math.round(minute) * MINUTE_MS);
+    timeFormat.format(Math.round(minute) * MINUTE_MS).replaceAll(' ', NO_BREAK_SPACE);
   const formatTime = (time: Timestamp, timeZone = deviceTimeZone): string =>
     formatMinuteOfDay(getMinuteOfDay(time, timeZone));
 

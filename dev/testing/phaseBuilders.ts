@@ -1,7 +1,6 @@
 import type { PhaseModel } from '@/domain/phases/phaseScores';
 import { PHASES, type EpochSignals, type EpochSound, type Phase } from '@/types/epoch';
 
-
 /** Test epochs whose motion is `gain` times that of a phone at rest. */
 export function buildEpochs(count: number, gain = 1, sound?: Partial<EpochSound>): EpochSignals[] {
   return Array.from({ length: count }, () => ({
