@@ -77,8 +77,15 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-image',
     '@react-native-community/datetimepicker',
-    // Health Connect requires API 26.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect requires API 26.
+        android: { minSdkVersion: 26 },
+        // Built with Xcode 27, an app without the scene life cycle crashes at launch on iOS 27.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-splash-screen',

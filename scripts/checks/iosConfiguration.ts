@@ -41,6 +41,7 @@ export function findIosFailures(projectDirectory: string): string[] {
     ...findMissingValues('Info.plist', getEnabledKeys(info), [
       ...USAGE_DESCRIPTION_KEYS,
       'NSSupportsLiveActivities',
+      'UIApplicationSceneManifest',
     ]),
     ...findMissingValues('Moonwake.entitlements', getEnabledKeys(entitlements), ENTITLEMENTS),
     ...findMissingText(projectDirectory, {
