@@ -12,7 +12,7 @@ function startDownload(response) {
   const file = { create: jest.fn(), open: () => handle };
   const onProgress = jest.fn();
   File.mockImplementation(() => file);
-  fetch.mockResolvedValue(response);
+  fetch.mockResolvedValue({ headers: new Headers(), ...response });
   const result = createFileStore().download({
     url: 'https://example.test/rain.flac',
     headers: {},
@@ -42,6 +42,20 @@ test('closes the file when the connection fails', async () => {
   const { result, handle } = startDownload({ status: 200, body });
   await expect(result).rejects.toThrow('Reset');
   expect(handle.close).toHaveBeenCalledTimes(1);
+});
+
+test('accepts a body as long as its Content-Length', async () => {
+  const body = ReadableStream.from([Uint8Array.of(1, 2)]);
+  const headers = new Headers({ 'Content-Length': '2' });
+  expect(await startDownload({ status: 200, headers, body }).result).toEqual({ status: 200 });
+});
+
+test('rejects a body that ends before its Content-Length', async () => {
+  const body = ReadableStream.from([Uint8Array.of(1, 2)]);
+  const headers = new Headers({ 'Content-Length': '3' });
+  await expect(startDownload({ status: 200, headers, body }).result).rejects.toThrow(
+    'The response from "https://example.test/rain.flac" ended after 2 of 3 bytes.',
+  );
 });
 
 test.each(['', '..', '../database/moonwake.db'])('rejects the file name "%s"', async (name) => {

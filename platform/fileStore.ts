@@ -17,10 +17,11 @@ export function resolveFile({ directory, name }: FileLocation): File {
   return new File(ensureStorageDirectory(directory), name);
 }
 
+/** Returns the number of bytes written. */
 async function writeBody(
   body: ReadableStream<Uint8Array>,
   request: DownloadRequest,
-): Promise<void> {
+): Promise<number> {
   const file = resolveFile(request.destination);
   file.create({ overwrite: true });
   const handle = file.open();
@@ -33,17 +34,25 @@ async function writeBody(
     },
   });
   await body.pipeTo(sink).finally(() => handle.close());
+  return receivedBytes;
 }
 
 /** Uses fetch because expo-file-system's downloads report the HTTP status only in error text. */
 async function downloadFile(request: DownloadRequest): Promise<{ status: number }> {
-  const { status, body } = await fetch(request.url, {
+  const { status, headers, body } = await fetch(request.url, {
     headers: request.headers,
     signal: request.signal,
   });
   if (status !== HTTP_OK) return { status };
   if (body === null) throw new Error(`The response from "${request.url}" has no body.`);
-  await writeBody(body, request);
+  const receivedBytes = await writeBody(body, request);
+  // On Android, expo/fetch ends the body without an error if the connection fails before a read.
+  const expectedBytes = Number(headers.get('Content-Length'));
+  if (receivedBytes < expectedBytes) {
+    throw new Error(
+      `The response from "${request.url}" ended after ${receivedBytes} of ${expectedBytes} bytes.`,
+    );
+  }
   return { status };
 }
 
