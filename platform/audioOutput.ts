@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import {
   createAudioPlayer,
   setAudioModeAsync,
@@ -8,14 +7,10 @@ import {
 } from 'expo-audio';
 
 import { audioRouteModule } from '@/modules/audio-route';
-import type {
-  AudioOutput,
-  AudioPlayer,
-  AudioSource,
-  LockScreenMetadata,
-  PlayerStatus,
-} from '@/types/platform/audio';
+import type { AudioOutput, AudioPlayer, AudioSource, PlayerStatus } from '@/types/platform/audio';
 import type { Logger } from '@/types/platform/system';
+
+import { createLockScreenControls, type LockScreenControls } from './lockScreenControls';
 
 // Without keepAudioSessionActive, pausing the last player on iOS would also end microphone capture.
 const PLAYER_OPTIONS = { updateInterval: 500, keepAudioSessionActive: true };
@@ -39,15 +34,11 @@ function getPlayerState(status: AudioStatus, player: NativePlayer): PlayerStatus
   return player.paused ? 'paused' : 'loading';
 }
 
-async function resolveArtworkUrl(artwork: string | number): Promise<string | undefined> {
-  if (typeof artwork === 'string') return artwork;
-  // On Android, fromModule gives a drawable's name as localUri; fromURI copies it to a file.
-  const { localUri } = await Asset.fromURI(Asset.fromModule(artwork).uri).downloadAsync();
-  return localUri ?? undefined;
-}
-
-function adaptPlayer(player: NativePlayer, logger: Logger, onRelease: () => void): AudioPlayer {
-  let shownMetadata: LockScreenMetadata | null = null;
+function adaptPlayer(
+  player: NativePlayer,
+  controls: LockScreenControls,
+  onRelease: () => void,
+): AudioPlayer {
   return {
     play: () => player.play(),
     pause: () => player.pause(),
@@ -57,25 +48,7 @@ function adaptPlayer(player: NativePlayer, logger: Logger, onRelease: () => void
     setGain(gain) {
       player.volume = gain;
     },
-    showOnLockScreen(metadata) {
-      const { title, subtitle: artist, artwork } = metadata;
-      shownMetadata = metadata;
-      player.setActiveForLockScreen(
-        true,
-        { title, artist },
-        {
-          showSeekBackward: !player.loop,
-          showSeekForward: !player.loop,
-          isLiveStream: player.loop,
-        },
-      );
-      resolveArtworkUrl(artwork)
-        .then((artworkUrl) => {
-          if (shownMetadata === metadata)
-            player.updateLockScreenMetadata({ title, artist, artworkUrl });
-        })
-        .catch((error) => logger.logError(`Showing the artwork of "${title}" failed.`, error));
-    },
+    showOnLockScreen: (metadata) => controls.showPlayer(player, metadata),
     subscribe(listener) {
       const subscription = player.addListener('playbackStatusUpdate', (status) =>
         listener({
@@ -87,7 +60,7 @@ function adaptPlayer(player: NativePlayer, logger: Logger, onRelease: () => void
       return () => subscription.remove();
     },
     release() {
-      shownMetadata = null;
+      controls.detachPlayer(player);
       onRelease();
       player.pause();
       // remove() only unregisters the player; release() frees the native object.
@@ -99,6 +72,7 @@ function adaptPlayer(player: NativePlayer, logger: Logger, onRelease: () => void
 
 export function createAudioOutput(logger: Logger): AudioOutput {
   const players = new Set<NativePlayer>();
+  const controls = createLockScreenControls(logger);
 
   // Set once: on iOS, changing the mode during tracking would replace the recording category.
   setAudioModeAsync({
@@ -112,7 +86,7 @@ export function createAudioOutput(logger: Logger): AudioOutput {
       const player = createAudioPlayer(toNativeSource(source), PLAYER_OPTIONS);
       player.loop = isLooping;
       players.add(player);
-      return adaptPlayer(player, logger, () => players.delete(player));
+      return adaptPlayer(player, controls, () => players.delete(player));
     },
     isAnyPlayerPlaying: () => [...players].some((player) => player.playing),
     subscribeToDisconnect(listener) {
