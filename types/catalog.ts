@@ -1,6 +1,10 @@
 import type { components } from './api.generated';
 
-export type Track = components['schemas']['Track'];
+type ApiTrack = components['schemas']['Track'];
+/** Absent from a catalog cache or download record that version 1.0 stored. */
+type OptionalFields = 'localizedSummaries' | 'localizedSeries';
+
+export type Track = Omit<ApiTrack, OptionalFields> & Partial<Pick<ApiTrack, OptionalFields>>;
 export type Transcript = components['schemas']['Transcript'];
 
 /** The language of sounds and music, which pass every language filter. */

@@ -1,7 +1,7 @@
 import type { BundledTrack, Track, Transcript } from './catalog';
 import type { AudioSource } from './platform/audio';
 
-/** A bundled or served track, with its `title` in the app's language. */
+/** A bundled or served track. `indexTracks` translates its `title`, `summary` and `series`. */
 export interface CatalogTrack extends Omit<Track, 'url'> {
   origin: { url: string } | Omit<BundledTrack, 'metadata'>;
 }

@@ -7,6 +7,7 @@ const LIBRARY_TITLE = {
   metadata: {
     id: 'en-lake',
     title: 'The Lake',
+    localizedTitles: { de: 'Der See' },
     kind: 'story',
     category: 'nature',
     language: 'en',
@@ -55,9 +56,9 @@ test('adds the changes note and the conversion to the license text', () => {
   );
 });
 
-test('keeps localized titles', () => {
-  const [{ metadata }] = parseTracks({ ...RAIN, localizedTitles: { de: 'Regen' } });
-  expect(metadata.localizedTitles).toEqual({ de: 'Regen' });
+test.each(['localizedTitles', 'localizedSummaries', 'localizedSeries'])('keeps %s', (field) => {
+  const [{ metadata }] = parseTracks({ ...RAIN, [field]: { de: 'Regen' } });
+  expect(metadata[field]).toEqual({ de: 'Regen' });
 });
 
 test('accepts a Windows path', () => {
@@ -72,6 +73,15 @@ test('gives a replacement the metadata and cover of its library title', () => {
     metadata: { id: 'en-lake', title: 'The Lake', kind: 'story', premium: true },
     libraryCoverPath: '/covers/en-lake.svg',
   });
+});
+
+test.each([
+  [{}, { de: 'Der See' }],
+  [{ title: 'The Lake' }, { de: 'Der See' }],
+  [{ title: 'The Pond' }, undefined],
+])('gives a replacement with %j the localized titles %j', (fields, expected) => {
+  const [{ metadata }] = parseTracks({ id: 'en-lake', file: 'lake.wav', ...fields });
+  expect(metadata.localizedTitles).toEqual(expected);
 });
 
 test('removes the synthetic voice label from a replacement', () => {

@@ -19,6 +19,11 @@ export interface Recording {
 }
 
 const SPOKEN_KINDS = ['story', 'kidsStory', 'meditation'];
+const TRANSLATED_FIELDS = [
+  ['title', 'localizedTitles'],
+  ['summary', 'localizedSummaries'],
+  ['series', 'localizedSeries'],
+] as const;
 /** Follows a source's `changes` note, which alone would not describe the converted audio. */
 const CONVERSION_NOTE = 'Loudness adjusted and re-encoded for Moonwake.';
 
@@ -32,6 +37,7 @@ const languageSchema = textSchema.regex(
   /^[a-z]{2,3}(-[A-Za-z0-9]{2,8})*$/,
   'expected a language code such as "en"',
 );
+const translationsSchema = z.record(languageSchema, textSchema);
 const idSchema = textSchema.regex(
   /^[A-Za-z0-9][\w.-]*$/,
   'expected ASCII letters and digits, joined by "-", "_" or "."',
@@ -54,11 +60,13 @@ const metadataSchema = z.object({
   category: textSchema,
   language: languageSchema.default(NEUTRAL_LANGUAGE),
   premium: z.boolean().default(false),
-  localizedTitles: z.record(languageSchema, textSchema).optional(),
+  localizedTitles: translationsSchema.optional(),
   summary: textSchema.optional(),
+  localizedSummaries: translationsSchema.optional(),
   icon: textSchema.optional(),
   ageRange: z.enum(['2-4', '5-7', '8-10']).optional(),
   series: textSchema.optional(),
+  localizedSeries: translationsSchema.optional(),
   position: z.int().positive().optional(),
 });
 const creditsSchema = z
@@ -103,6 +111,16 @@ function deriveId(idPrefix: string, file: string): string {
   return `${idPrefix}${name.replace(/[^\p{L}\p{N}]+/gu, '-')}`;
 }
 
+/** Omits the translations of each text that `fields` changes. */
+function inheritMetadata(metadata: TrackMetadata, fields: Record<string, unknown>): TrackMetadata {
+  const inherited = { ...metadata };
+  for (const [textField, translationsField] of TRANSLATED_FIELDS) {
+    const isChanged = textField in fields && fields[textField] !== metadata[textField];
+    if (isChanged) delete inherited[translationsField];
+  }
+  return inherited;
+}
+
 function parseRecording(
   fields: Record<string, unknown>,
   location: string,
@@ -111,7 +129,8 @@ function parseRecording(
 ): Recording {
   const { file, id = deriveId(idPrefix, file) } = parseFields(identitySchema, fields, location);
   const replaced = library.find(({ metadata }) => metadata.id === id);
-  const metadata = parseFields(metadataSchema, { ...replaced?.metadata, ...fields, id }, location);
+  const inherited = replaced && inheritMetadata(replaced.metadata, fields);
+  const metadata = parseFields(metadataSchema, { ...inherited, ...fields, id }, location);
   if (SPOKEN_KINDS.includes(metadata.kind) && metadata.language === NEUTRAL_LANGUAGE) {
     throw new Error(`${location}: field "language" is required for kind ${metadata.kind}`);
   }

@@ -2,20 +2,20 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { COLLECTIONS } from './collections';
-import { GROOVES } from './grooves';
-import { INSTRUMENTS } from './instruments';
 import { STYLES } from './styles';
-import { TEXTURES } from './textures';
+import { getCollectionNames, getPieceTitles } from './translations';
+import { buildSummaries } from './translations/summaries';
 import type { Collection, PieceDefinition } from './types';
-import { NEUTRAL_LANGUAGE, type TrackSource } from '../pack/types';
+import { NEUTRAL_LANGUAGE, type TrackMetadata, type TrackSource } from '../pack/types';
 
 const FREE_PIECES_PER_COLLECTION = 2;
 const COVERS_DIRECTORY = path.join(import.meta.dirname, '../covers');
+/** Editing a piece renders only that piece again, and editing metadata renders nothing. */
+const NON_RENDERER_FILE_NAMES = ['collections', 'translations', 'sources.ts'];
 
-/** Leaves out the collections, so that editing one piece renders only that piece again. */
 function listRendererPaths(): string[] {
   const fileNames = readdirSync(import.meta.dirname).filter(
-    (name) => name !== 'collections' && !/test|alarm/i.test(name),
+    (name) => !NON_RENDERER_FILE_NAMES.includes(name) && !/test|alarm/i.test(name),
   );
   return [...fileNames, '../sounds/synthesis'].map((name) => path.join(import.meta.dirname, name));
 }
@@ -24,37 +24,34 @@ function createSlug(text: string): string {
   return text.toLowerCase().replace(/[^a-z0-9]+/g, '-');
 }
 
-function describePiece({
-  soloists,
-  accompaniment,
-  bass,
-  groove,
-  texture,
-}: PieceDefinition): string {
-  const instruments = [soloists.lead, soloists.second, accompaniment.instrument, bass];
-  if (groove) instruments.push(GROOVES[groove].kit);
-  const labels = [...new Set(instruments)].map((name) => INSTRUMENTS[name].label);
-  const list = new Intl.ListFormat('en-GB').format(labels);
-  const suffix = texture ? `, with ${TEXTURES[texture].label}` : '';
-  return `${list[0].toUpperCase()}${list.slice(1)}${suffix}.`;
+function buildMetadata(
+  { name, category }: Collection,
+  piece: PieceDefinition,
+  index: number,
+): TrackMetadata {
+  const { en: title, ...localizedTitles } = getPieceTitles(piece.title);
+  const { en: summary, ...localizedSummaries } = buildSummaries(piece);
+  const { en: series, ...localizedSeries } = getCollectionNames(name);
+  return {
+    id: `music-${createSlug(piece.title)}`,
+    title,
+    localizedTitles,
+    kind: 'music',
+    category,
+    language: NEUTRAL_LANGUAGE,
+    premium: index >= FREE_PIECES_PER_COLLECTION,
+    summary,
+    localizedSummaries,
+    series,
+    localizedSeries,
+    position: index + 1,
+  };
 }
 
-function listCollectionSources(
-  { name, category, pieces }: Collection,
-  rendererPaths: string[],
-): TrackSource[] {
+function listCollectionSources(collection: Collection, rendererPaths: string[]): TrackSource[] {
+  const { name, category, pieces } = collection;
   return pieces.map((piece, index) => ({
-    metadata: {
-      id: `music-${createSlug(piece.title)}`,
-      title: piece.title,
-      kind: 'music',
-      category,
-      language: NEUTRAL_LANGUAGE,
-      premium: index >= FREE_PIECES_PER_COLLECTION,
-      summary: describePiece(piece),
-      series: name,
-      position: index + 1,
-    },
+    metadata: buildMetadata(collection, piece, index),
     audio: {
       type: 'piece',
       async render() {

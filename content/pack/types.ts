@@ -21,12 +21,14 @@ export interface TrackMetadata {
   /** Title by language code, for language-neutral tracks. */
   localizedTitles?: Record<string, string>;
   summary?: string;
+  localizedSummaries?: Record<string, string>;
   /** An Ionicons glyph name, for sounds. */
   icon?: string;
   credits?: TrackCredits;
   ageRange?: '2-4' | '5-7' | '8-10';
   /** Display name of the series, course or music collection. */
   series?: string;
+  localizedSeries?: Record<string, string>;
   /** One-based order within `series`, or within `category` when there is no series. */
   position?: number;
 }

@@ -5,7 +5,7 @@ import type { SoundDefinition, SoundTable } from './definitions/types';
 import { type PartName, PARTS } from './parts';
 import { renderPatch } from './synthesis/renderPatch';
 import type { BeatSpec, Layer, Patch } from './synthesis/types';
-import { loadTitles } from './titles';
+import { loadTranslations } from '../pack/translations';
 import { NEUTRAL_LANGUAGE, type TrackSource } from '../pack/types';
 
 export interface SoundSource extends TrackSource {
@@ -14,6 +14,7 @@ export interface SoundSource extends TrackSource {
 
 const DEFAULT_DURATION_SEC = 32;
 const RENDERER_PATHS = [path.join(import.meta.dirname, 'synthesis')];
+const TITLES_DIRECTORY = path.join(import.meta.dirname, 'titles');
 
 function createPatch(id: string, definition: SoundDefinition): Patch {
   const { mix, beat, durationSec = DEFAULT_DURATION_SEC, lowpassHz, reverb } = definition;
@@ -31,7 +32,7 @@ function describeBeat({ mode, beatHz }: BeatSpec): string {
 }
 
 function listCategorySources(category: string, sounds: SoundTable): SoundSource[] {
-  const getTitles = loadTitles(category);
+  const getTitles = loadTranslations(path.join(TITLES_DIRECTORY, `${category}.csv`));
   return Object.entries(sounds).map(([name, definition], index) => {
     const id = `${category}-${name}`;
     const { en: title, ...localizedTitles } = getTitles(name);

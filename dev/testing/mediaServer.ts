@@ -31,10 +31,12 @@ export function buildTrack(id: string, overrides: Partial<Track> = {}): Track {
     fileSizeBytes: FILE_SIZE_BYTES,
     localizedTitles: {},
     summary: null,
+    localizedSummaries: {},
     icon: null,
     credits: { isSyntheticVoice: true },
     ageRange: null,
     series: null,
+    localizedSeries: {},
     position: null,
     ...overrides,
   };

@@ -9,14 +9,26 @@ export function fromBundledTrack({ metadata, ...origin }: BundledTrack): Catalog
   return { ...metadata, coverUrl: null, previewUrl: null, transcriptUrl: null, origin };
 }
 
+/** One track's translation applies to its whole series, because tracks are grouped by that name. */
+function collectSeriesNames(tracks: CatalogTrack[], language: string): Map<string, string> {
+  const names = new Map<string, string>();
+  for (const { series, localizedSeries } of tracks) {
+    const name = localizedSeries?.[language];
+    if (series !== null && name !== undefined) names.set(series, name);
+  }
+  return names;
+}
+
 /** Of tracks that share an id, the first decides the order and the last supplies the data. */
 export function indexTracks(tracks: CatalogTrack[], language: string): Map<string, CatalogTrack> {
-  return new Map(
-    tracks.map((track) => [
-      track.id,
-      { ...track, title: track.localizedTitles[language] ?? track.title },
-    ]),
-  );
+  const seriesNames = collectSeriesNames(tracks, language);
+  const translateTrack = (track: CatalogTrack): CatalogTrack => ({
+    ...track,
+    title: track.localizedTitles[language] ?? track.title,
+    summary: track.localizedSummaries?.[language] ?? track.summary,
+    series: track.series && (seriesNames.get(track.series) ?? track.series),
+  });
+  return new Map(tracks.map((track) => [track.id, translateTrack(track)]));
 }
 
 export function isBundled(track: CatalogTrack): boolean {

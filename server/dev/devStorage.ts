@@ -50,16 +50,22 @@ async function createMissingDatabase(databaseUrl: string): Promise<void> {
 }
 
 /** Creates the database if it does not exist, and migrates it. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
+export async function prepareDatabase(
+  databaseUrl: string,
+  maxMigrationCount?: number,
+): Promise<void> {
   await createMissingDatabase(databaseUrl);
-  await migrateDatabase(databaseUrl);
+  await migrateDatabase(databaseUrl, maxMigrationCount);
 }
 
 /** Creates an empty media directory, and a migrated database in the cluster of `clusterUrl`. */
-export async function createTemporaryStorage(clusterUrl: string): Promise<TemporaryStorage> {
+export async function createTemporaryStorage(
+  clusterUrl: string,
+  maxMigrationCount?: number,
+): Promise<TemporaryStorage> {
   const databaseName = `moonwake_temporary_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = replaceDatabaseName(clusterUrl, databaseName);
-  await prepareDatabase(databaseUrl);
+  await prepareDatabase(databaseUrl, maxMigrationCount);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'moonwake-media-'));
   return {
     settings: { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory },

@@ -2,7 +2,7 @@ import type { Track } from '@/types/catalog';
 import type { KeyValueStorage } from '@/types/platform/storage';
 
 const INDEX_KEY = 'catalog';
-/** Android's AsyncStorage cannot read a value of 2 MB; a track takes about 1 KB. */
+/** Android's AsyncStorage cannot read a value of 2 MB; a track takes 1 to 2 KB. */
 const TRACKS_PER_CHUNK = 250;
 
 export interface CachedCatalog {

@@ -26,6 +26,8 @@ interface Dependencies extends Pick<
 export interface CatalogService {
   store: CatalogStore;
   findTrack(trackId: string): CatalogTrack | undefined;
+  /** The track as the server sent it, which `indexTracks` can translate to any language. */
+  findUntranslatedTrack(trackId: string): CatalogTrack | undefined;
   getAvailability(track: CatalogTrack): Availability;
   /** Null for a playable track. An id that the catalog lacks is refused. */
   findRefusal(trackId: string): TrackRefusal | null;
@@ -124,6 +126,10 @@ export async function createCatalogService(dependencies: Dependencies): Promise<
     store,
     refresh,
     findTrack,
+    findUntranslatedTrack(trackId) {
+      const track = cache.tracks.find(({ id }) => id === trackId);
+      return track && fromServerTrack(track);
+    },
     getAvailability: getTrackAvailability,
     findRefusal(trackId) {
       const track = findTrack(trackId);

@@ -43,6 +43,18 @@ test('a download stays listed after the server withdraws its track', async () =>
   expect(app.catalog.findRefusal('story')).toBeNull();
 });
 
+test('a withdrawn download does not keep the language it was downloaded in', async () => {
+  const app = await launchMediaApp();
+  await app.locale.applyLanguage('de');
+  await downloadTrack(app, 'wind');
+  app.server.tracks = [];
+  await app.catalog.refresh();
+
+  await app.locale.applyLanguage('en');
+
+  expect(app.catalog.findTrack('wind').title).toBe('wind');
+});
+
 test('cancelling leaves no file', async () => {
   const app = await launchMediaApp();
   const { outcome } = await startPartialDownload(app);

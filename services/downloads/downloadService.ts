@@ -106,7 +106,9 @@ export function createDownloadService(dependencies: Dependencies): DownloadServi
       if (isBundled(track) || store.getState().completed.has(track.id)) return 'done';
       const availability = catalog.getAvailability(track);
       if (availability !== 'playable') return availability;
-      return jobs.get(track.id)?.outcome ?? startJob(track);
+      return (
+        jobs.get(track.id)?.outcome ?? startJob(catalog.findUntranslatedTrack(track.id) ?? track)
+      );
     },
     cancelDownload: (trackId) => jobs.get(trackId)?.controller.abort(),
     async removeDownload(trackId) {

@@ -5,7 +5,6 @@ const DRIFT: Motion = { periodSec: 9, floor: 0.5 };
 
 export const AMBIENT_TEXTURES = {
   vinyl: {
-    label: 'vinyl crackle',
     layers: [
       { type: 'impacts', bandHz: [900, 6000], decayMs: 0.8, ring: 0.1, rateHz: 22 },
       {
@@ -18,28 +17,24 @@ export const AMBIENT_TEXTURES = {
     ],
   },
   tape: {
-    label: 'tape hiss',
     layers: [
       { type: 'noise', bandHz: [200, 7000], slopeDb: -3, motion: { periodSec: 5, floor: 0.85 } },
       { type: 'impacts', bandHz: [600, 3500], decayMs: 1, ring: 0.1, rateHz: 8, levelDb: -7 },
     ],
   },
   rain: {
-    label: 'rain',
     layers: [
       { type: 'impacts', bandHz: [900, 6000], decayMs: 4, ring: 0.3, rateHz: 160, motion: DRIFT },
       { type: 'noise', bandHz: [300, 6000], slopeDb: -3, levelDb: -4 },
     ],
   },
   stream: {
-    label: 'a stream',
     layers: [
       { type: 'bubbles', bandHz: [450, 3000], rateHz: 140, rise: 0.08, motion: DRIFT },
       { type: 'noise', bandHz: [300, 4000], slopeDb: -3, levelDb: -8 },
     ],
   },
   drops: {
-    label: 'water drops',
     layers: [
       {
         type: 'bubbles',
@@ -52,11 +47,9 @@ export const AMBIENT_TEXTURES = {
     ],
   },
   wind: {
-    label: 'a light wind',
     layers: [{ type: 'noise', bandHz: [120, 1600], slopeDb: -4, sweepOctaves: 1.2, motion: DRIFT }],
   },
   waves: {
-    label: 'slow waves',
     layers: [
       {
         type: 'noise',
@@ -68,7 +61,6 @@ export const AMBIENT_TEXTURES = {
     ],
   },
   bowl: {
-    label: 'singing bowls',
     layers: [
       {
         type: 'chimes',

@@ -12,7 +12,6 @@ const ROOM_TONE: Layer = { type: 'noise', bandHz: [100, 2500], slopeDb: -4, leve
 
 export const ASMR_TEXTURES = {
   brushing: {
-    label: 'a soft brush',
     layers: [
       {
         type: 'noise',
@@ -26,7 +25,6 @@ export const ASMR_TEXTURES = {
     ],
   },
   fabric: {
-    label: 'rustling fabric',
     layers: [
       {
         type: 'noise',
@@ -40,7 +38,6 @@ export const ASMR_TEXTURES = {
     ],
   },
   tapping: {
-    label: 'finger tapping',
     layers: [
       {
         type: 'rhythm',
@@ -57,7 +54,6 @@ export const ASMR_TEXTURES = {
     ],
   },
   glassTapping: {
-    label: 'taps on glass',
     layers: [
       {
         type: 'rhythm',
@@ -74,7 +70,6 @@ export const ASMR_TEXTURES = {
     ],
   },
   clock: {
-    label: 'a ticking watch',
     layers: [
       {
         type: 'rhythm',
@@ -89,7 +84,6 @@ export const ASMR_TEXTURES = {
     ],
   },
   typing: {
-    label: 'quiet typing',
     layers: [
       {
         type: 'impacts',
@@ -103,7 +97,6 @@ export const ASMR_TEXTURES = {
     ],
   },
   sand: {
-    label: 'falling sand',
     layers: [
       {
         type: 'impacts',
@@ -117,7 +110,6 @@ export const ASMR_TEXTURES = {
     ],
   },
   crinkle: {
-    label: 'tissue paper',
     layers: [
       {
         type: 'impacts',
@@ -132,7 +124,6 @@ export const ASMR_TEXTURES = {
     ],
   },
   foam: {
-    label: 'soap foam',
     layers: [
       {
         type: 'bubbles',
@@ -145,14 +136,12 @@ export const ASMR_TEXTURES = {
     ],
   },
   embers: {
-    label: 'a crackling wick',
     layers: [
       { type: 'impacts', bandHz: [800, 5500], decayMs: 2, ring: 0.2, rateHz: 30, burstSize: 4 },
       { type: 'noise', bandHz: [70, 700], slopeDb: -4, flutterHz: 9 },
     ],
   },
   pages: {
-    label: 'turning pages',
     layers: [
       {
         type: 'noise',
@@ -175,7 +164,6 @@ export const ASMR_TEXTURES = {
     ],
   },
   pencil: {
-    label: 'a pencil on paper',
     layers: [
       {
         type: 'noise',
@@ -194,7 +182,6 @@ export const ASMR_TEXTURES = {
     ],
   },
   purring: {
-    label: 'a purring cat',
     layers: [
       {
         type: 'pulses',

@@ -1,8 +1,6 @@
 import type { Layer, Motion } from '../../sounds/synthesis/types';
 
 export interface Texture {
-  /** Lower-case name for track summaries. */
-  label: string;
   /** Pitched layers are written in C and transposed to the piece's key. */
   layers: Layer[];
 }

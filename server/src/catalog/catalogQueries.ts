@@ -9,6 +9,10 @@ import { getPrimaryLanguage } from '../language.ts';
 /** The ISO 639 code for "no linguistic content". */
 const NEUTRAL_LANGUAGE = 'zxx';
 
+export async function assertCatalogMigrated(database: Queryable): Promise<void> {
+  await database.query(`SELECT ${TRACK_COLUMNS.join(', ')} FROM tracks LIMIT 0`);
+}
+
 export async function getCatalogRevision(database: Queryable): Promise<string> {
   const { rows } = await database.query<{ revision: string }>(
     'SELECT revision FROM catalog_revision',

@@ -4,7 +4,14 @@ import { test } from '../../testing/fixtures.ts';
 import { ALL_FILES, buildTrack } from '../../testing/packBuilder.ts';
 
 const TRACKS = [
-  buildTrack({ id: 'rain', localizedTitles: { de: 'Weißer Regen', ja: 'ガラスの雨' } }),
+  buildTrack({
+    id: 'rain',
+    localizedTitles: { de: 'Weißer Regen', ja: 'ガラスの雨' },
+    summary: 'Harp and strings.',
+    localizedSummaries: { de: 'Harfe und Streicher.' },
+    series: 'Moonlit Piano',
+    localizedSeries: { ja: '月夜のピアノ' },
+  }),
   buildTrack({
     id: 'cafe',
     title: 'Le Café d’Été',
@@ -42,10 +49,12 @@ test('lists every key of a track without optional metadata', async ({ server, im
       fileSizeBytes: 1000,
       localizedTitles: {},
       summary: null,
+      localizedSummaries: {},
       icon: null,
       credits: {},
       ageRange: null,
       series: null,
+      localizedSeries: {},
       position: null,
     },
   ]);
@@ -56,6 +65,7 @@ test("returns the manifest's metadata and file URLs", async ({ server, importTra
     durationSec: 600,
     localizedTitles: { es: 'Lluvia' },
     summary: 'A quiet evening.',
+    localizedSummaries: { es: 'Una tarde tranquila.' },
     icon: 'rainy',
     credits: {
       narrator: 'Narrator',
@@ -66,6 +76,7 @@ test("returns the manifest's metadata and file URLs", async ({ server, importTra
     },
     ageRange: '5-7',
     series: 'Weather',
+    localizedSeries: { es: 'El tiempo' },
     position: 2,
   };
   await importTracks([buildTrack({ ...metadata, files: ALL_FILES })]);
@@ -89,6 +100,9 @@ test.for([
   [{ q: 'ｶﾞﾗｽ' }, ['rain']],
   [{ q: 'がらす' }, ['rain']],
   [{ q: 'カラス' }, []],
+  [{ q: 'strings' }, ['rain']],
+  [{ q: 'harfe' }, ['rain']],
+  [{ q: '月夜' }, ['rain']],
   [{ q: '%' }, ['calm']],
   [{ q: '_' }, ['train']],
   [{ q: '\\"{' }, []],

@@ -17,6 +17,8 @@ export const trackKindSchema = z
 
 export const ageRangeSchema = z.enum(['2-4', '5-7', '8-10']);
 
+const translationsSchema = z.record(z.string(), z.string());
+
 const trackCreditsSchema = z
   .object({
     narrator: z.string(),
@@ -43,12 +45,14 @@ const trackSchema = z
     transcriptUrl: z.string().nullable(),
     fileExtension: z.enum(AUDIO_EXTENSIONS),
     fileSizeBytes: z.int(),
-    localizedTitles: z.record(z.string(), z.string()).describe('Title by language code.'),
+    localizedTitles: translationsSchema.describe('Title by language code.'),
     summary: z.string().nullable(),
+    localizedSummaries: translationsSchema.describe('Summary by language code.'),
     icon: z.string().nullable().describe('An Ionicons glyph name.'),
     credits: trackCreditsSchema,
     ageRange: ageRangeSchema.nullable(),
     series: z.string().nullable(),
+    localizedSeries: translationsSchema.describe('Series name by language code.'),
     position: z.int().nullable().describe('One-based order within `series`, or else `category`.'),
   })
   .meta({ id: 'Track' });

@@ -11,10 +11,12 @@ export interface TrackRow {
   premium: boolean;
   localized_titles: Track['localizedTitles'];
   summary: string | null;
+  localized_summaries: Track['localizedSummaries'];
   icon: string | null;
   credits: Track['credits'];
   age_range: Track['ageRange'];
   series: string | null;
+  localized_series: Track['localizedSeries'];
   position: number | null;
   audio_file: string;
   audio_size_bytes: number;
@@ -34,10 +36,12 @@ export const TRACK_COLUMNS: (keyof TrackRow)[] = [
   'premium',
   'localized_titles',
   'summary',
+  'localized_summaries',
   'icon',
   'credits',
   'age_range',
   'series',
+  'localized_series',
   'position',
   'audio_file',
   'audio_size_bytes',
@@ -64,10 +68,12 @@ export function convertRowToTrack(row: TrackRow): Track {
     fileSizeBytes: row.audio_size_bytes,
     localizedTitles: row.localized_titles,
     summary: row.summary,
+    localizedSummaries: row.localized_summaries,
     icon: row.icon,
     credits: row.credits,
     ageRange: row.age_range,
     series: row.series,
+    localizedSeries: row.localized_series,
     position: row.position,
   };
 }

@@ -5,7 +5,8 @@ import { getErrorMessage } from '../errors.ts';
 const CONNECTION_TIMEOUT_MS = 5_000;
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
-const UNDEFINED_TABLE_SQLSTATE = '42P01';
+/** Undefined table, undefined column. */
+const UNMIGRATED_SQLSTATE_PATTERN = /^(42P01|42703)$/;
 
 export class DatabaseUnavailableError extends Error {
   constructor(cause: unknown) {
@@ -40,7 +41,7 @@ function throwQueryError(error: unknown): never {
   if (!(error instanceof pg.DatabaseError) || UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '')) {
     throwUnavailableError(error);
   }
-  if (error.code === UNDEFINED_TABLE_SQLSTATE) {
+  if (UNMIGRATED_SQLSTATE_PATTERN.test(error.code ?? '')) {
     throwUnavailableError(`${error.message}; run "npm run migrate"`);
   }
   throw error;

@@ -7,13 +7,14 @@ import { runWithClient } from './database.ts';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Applies the pending migrations and returns their count. */
-export async function migrateDatabase(databaseUrl: string): Promise<number> {
+/** Applies up to `maxCount` pending migrations and returns their count. */
+export async function migrateDatabase(databaseUrl: string, maxCount = Infinity): Promise<number> {
   const migrations = await runWithClient(databaseUrl, (dbClient) =>
     runner({
       dbClient,
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
+      count: maxCount,
       migrationsTable: 'pgmigrations',
       singleTransaction: true,
       advisoryLockMode: 'wait',

@@ -93,10 +93,21 @@ test('restores files missing from the media directory', async ({
 
 test.for([
   ['empty optional fields', { summary: '', series: null, credits: { narrator: null } }],
+  ['an untranslated summary and series', { summary: 'Harp.', series: 'Desert', position: 1 }],
   ['a fractional duration', { durationSec: 129.8 }],
   ['a Windows path', { files: { audio: '.\\audio.wav' } }],
 ])('accepts %s', async ([, overrides], { importTracks }) => {
   expect((await importTracks([buildTrack(overrides)])).changedCount).toBe(1);
+});
+
+test('adds translations to a track that was imported without them', async ({
+  server,
+  importTracks,
+}) => {
+  const track = buildTrack({ summary: 'Harp.', series: 'Desert' });
+  await importTracks([track]);
+  await importTracks([{ ...track, localizedSeries: { de: 'Wüste' } }]);
+  expect((await listTracks(server))[0].localizedSeries).toEqual({ de: 'Wüste' });
 });
 
 test('accepts a manifest with a byte order mark', async ({ importTracks }) => {

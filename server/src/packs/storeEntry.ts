@@ -6,9 +6,10 @@ import type { TrackRow } from '../catalog/trackRow.ts';
 import { storeMediaFile } from '../media/mediaStorage.ts';
 
 function buildSearchText(track: ManifestTrack): string {
-  const titles = [track.title, ...Object.values(track.localizedTitles)];
-  const labels = [track.category, track.series, track.credits.narrator, track.credits.author];
-  return normalizeSearchText([...titles, ...labels].join(' '));
+  const { title, summary, series, category, credits } = track;
+  const translations = [track.localizedTitles, track.localizedSummaries, track.localizedSeries];
+  const texts = [title, summary, series, category, credits.narrator, credits.author];
+  return normalizeSearchText([...texts, ...translations.flatMap(Object.values)].join(' '));
 }
 
 /** Copies the entry's files into `mediaDirectory` and returns the row that refers to them. */
@@ -28,10 +29,12 @@ export async function storeEntry(
     premium: track.premium,
     localized_titles: track.localizedTitles,
     summary: track.summary ?? null,
+    localized_summaries: track.localizedSummaries,
     icon: track.icon ?? null,
     credits: track.credits,
     age_range: track.ageRange ?? null,
     series: track.series ?? null,
+    localized_series: track.localizedSeries,
     position: track.position ?? null,
     audio_file: await storeMediaFile(mediaDirectory, files.audio.path),
     audio_size_bytes: files.audio.sizeBytes,
