@@ -1,5 +1,7 @@
 import type { WatchLink, WatchState } from '@/types/platform/watch';
 
+import { createListeners } from './listeners';
+
 export interface FakeWatchLink extends WatchLink {
   /** Oldest first. */
   sentStates: WatchState[];
@@ -9,18 +11,13 @@ export interface FakeWatchLink extends WatchLink {
 
 export function createFakeWatchLink(): FakeWatchLink {
   const sentStates: WatchState[] = [];
-  const listeners = new Set<(message: unknown) => Promise<void>>();
+  const messages = createListeners<unknown>();
   return {
     sentStates,
     async sendState(state) {
       sentStates.push(state);
     },
-    subscribeToMessages(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    async emitMessage(message) {
-      await Promise.all([...listeners].map((listener) => listener(message)));
-    },
+    subscribeToMessages: messages.subscribe,
+    emitMessage: messages.emit,
   };
 }

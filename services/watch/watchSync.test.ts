@@ -109,9 +109,21 @@ describe('messages from the watch', () => {
     ['the alarm was dismissed', null],
     ['the alarm was snoozed', { ...ALARM, snoozeCount: 1 }],
     ['the next night started', { ...ALARM, sessionId: 'session-2' }],
-  ])('ignores a message that arrives after %s', async (_name, alarm) => {
+  ])('ignores a snooze that arrives after %s', async (_name, alarm) => {
     const { watchLink, answerAlarm } = createFixture(alarm);
     await watchLink.emitMessage(MESSAGE);
+    expect(answerAlarm).not.toHaveBeenCalled();
+  });
+
+  test('forwards a dismissal that arrives after the alarm snoozed itself', async () => {
+    const { watchLink, answerAlarm } = createFixture({ ...ALARM, snoozeCount: 1 });
+    await watchLink.emitMessage({ ...MESSAGE, action: 'dismiss' });
+    expect(answerAlarm).toHaveBeenCalledWith({ action: 'dismiss', at: PRESSED_AT });
+  });
+
+  test("ignores the dismissal of an earlier night's alarm", async () => {
+    const { watchLink, answerAlarm } = createFixture({ ...ALARM, sessionId: 'session-2' });
+    await watchLink.emitMessage({ ...MESSAGE, action: 'dismiss' });
     expect(answerAlarm).not.toHaveBeenCalled();
   });
 

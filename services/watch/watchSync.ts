@@ -64,9 +64,10 @@ function mirrorState(dependencies: Dependencies): Unsubscribe {
   };
 }
 
-/** A higher `snoozeCount` is not late: the watch snoozed while the phone was out of reach. */
 function isLate(message: WatchMessage, alarm: Alarm | null): boolean {
-  return message.sessionId !== alarm?.sessionId || message.snoozeCount < alarm.snoozeCount;
+  if (message.sessionId !== alarm?.sessionId) return true;
+  // A higher `snoozeCount` is not late: the watch snoozed while the phone was out of reach.
+  return message.action === 'snooze' && message.snoozeCount < alarm.snoozeCount;
 }
 
 function forwardActions(dependencies: Dependencies): Unsubscribe {
