@@ -45,11 +45,13 @@ export function snoozeAlarm(alarm: Alarm, time: Timestamp): Alarm {
 
 /** The alarm's state at `time`: `alarm` itself when nothing changes, and null once it expires. */
 export function advanceAlarm(alarm: Alarm, time: Timestamp, phase: Phase | null): Alarm | null {
+  const isLastRing = alarm.ringingSince !== null && countRemainingSnoozes(alarm) === 0;
+  if (isLastRing) return alarm;
+  if (hasAlarmExpired(alarm, time)) return null;
   if (alarm.ringingSince !== null) {
     const isUnanswered = time - alarm.ringingSince >= UNANSWERED_TIMEOUT_MS;
     return isUnanswered ? snoozeAlarm(alarm, time) : alarm;
   }
-  if (hasAlarmExpired(alarm, time)) return null;
   if (time >= alarm.ringAt) return { ...alarm, ringingSince: time };
   if (time >= alarm.windowStart && (phase === 'light' || phase === 'awake')) {
     return { ...alarm, ringingSince: time, triggerPhase: phase };

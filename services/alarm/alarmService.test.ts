@@ -167,6 +167,15 @@ describe('Snooze', () => {
     expect(await waitForRing(app)).toBe('07:14');
   });
 
+  it('does not happen when a process suspended during the ring resumes in the afternoon', async () => {
+    const app = await startNightIn('deep');
+    await waitForRing(app);
+
+    await app.platform.clock.jumpTo(Date.parse('2025-03-11T15:00Z'));
+
+    expect(app.alarm.store.getState().alarm).toBeNull();
+  });
+
   it('is no longer offered after the third, and the last ring continues', async () => {
     const app = await startNightIn('deep');
 
