@@ -11,12 +11,18 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const TEXT = { title: 'Alarm', body: 'Wake up', snoozeLabel: 'Snooze', dismissLabel: 'Dismiss' };
-const PRESENTATION = { ...TEXT, toneId: 'harp' };
+const SNOOZE_POLICY = {
+  snoozeDurationMs: 540_000,
+  remainingSnoozeCount: 2,
+  unansweredTimeoutMs: 300_000,
+};
+const OPTIONS = { ...TEXT, toneId: 'harp', snoozePolicy: SNOOZE_POLICY };
 const NATIVE_PRESENTATION = { ...TEXT, soundName: 'alarm_harp', fadeInMs: 30_000 };
+const NATIVE_TIMING = { ...SNOOZE_POLICY, maxDelayMs: 10_800_000 };
 const SNOOZE = { action: 'snooze', at: 1000 };
 const DISMISS = { action: 'dismiss', at: 2000 };
 
-const buildRequest = (at) => ({ ...PRESENTATION, at, snoozeDurationMs: 540_000 });
+const buildRequest = (at) => ({ ...OPTIONS, at });
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 function createFixture(initialActions = []) {
@@ -51,15 +57,17 @@ beforeEach(() => {
 test('schedules a future alarm with its sound name and timing', async () => {
   await createFixture().alarmClock.schedule(buildRequest(900_000));
   expect(alarmClockModule.schedule).toHaveBeenCalledWith(NATIVE_PRESENTATION, {
+    ...NATIVE_TIMING,
     atMs: 900_000,
-    snoozeDurationMs: 540_000,
-    maxDelayMs: 10_800_000,
   });
 });
 
 test('rings an alarm whose time has passed without silencing it first', async () => {
   await createFixture().alarmClock.schedule(buildRequest(541_000));
-  expect(alarmClockModule.ring).toHaveBeenCalledWith(NATIVE_PRESENTATION);
+  expect(alarmClockModule.ring).toHaveBeenCalledWith(NATIVE_PRESENTATION, {
+    ...NATIVE_TIMING,
+    atMs: 600_000,
+  });
   expect(alarmClockModule.schedule).not.toHaveBeenCalled();
 });
 
@@ -87,7 +95,7 @@ test('keeps a press pending after unsubscribing', async () => {
 
 test('does not ring a restored alarm that was dismissed while the app was not running', async () => {
   const { alarmClock } = createFixture([DISMISS]);
-  await alarmClock.ring(PRESENTATION);
+  await alarmClock.ring(OPTIONS);
   alarmClock.subscribeToActions(() => alarmClock.cancel());
   await flushPromises();
   expect(alarmClockModule.ring).not.toHaveBeenCalled();
@@ -95,7 +103,7 @@ test('does not ring a restored alarm that was dismissed while the app was not ru
 
 test('does not ring between two snoozes that were pressed while the app was not running', async () => {
   const { alarmClock } = createFixture([SNOOZE, { action: 'snooze', at: 550_000 }]);
-  await alarmClock.ring(PRESENTATION);
+  await alarmClock.ring(OPTIONS);
   alarmClock.subscribeToActions(({ at }) => alarmClock.schedule(buildRequest(at + 540_000)));
   await flushPromises();
   expect(alarmClockModule.ring).not.toHaveBeenCalled();
@@ -104,7 +112,7 @@ test('does not ring between two snoozes that were pressed while the app was not 
 
 test('rings a restored alarm when the listener ignores the pending press', async () => {
   const { alarmClock, listener } = createFixture([SNOOZE]);
-  await alarmClock.ring(PRESENTATION);
+  await alarmClock.ring(OPTIONS);
   alarmClock.subscribeToActions(listener);
   await flushPromises();
   expect(alarmClockModule.ring).toHaveBeenCalledTimes(1);

@@ -2,12 +2,16 @@ import pLimit from 'p-limit';
 
 import { ALARM_EXPIRY_MS } from '@/domain/alarm/smartAlarm';
 import { SECOND_MS } from '@/domain/time/units';
-import { alarmClockModule, type NativeAlarmPresentation } from '@/modules/alarm-clock';
+import {
+  alarmClockModule,
+  type NativeAlarmPresentation,
+  type NativeAlarmTiming,
+} from '@/modules/alarm-clock';
 import type { AlarmProblem } from '@/types/alarm';
 import type {
   AlarmActionEvent,
   AlarmClock,
-  AlarmPresentation,
+  AlarmOptions,
   AlarmRequest,
 } from '@/types/platform/alarm';
 import type { Unsubscribe } from '@/types/platform/system';
@@ -17,8 +21,12 @@ import { getNotificationPermission, requestNotificationPermission } from './noti
 const FADE_IN_MS = 30 * SECOND_MS;
 const MINIMUM_VOLUME_FRACTION = 0.3;
 
-function toNativePresentation({ toneId, ...text }: AlarmPresentation): NativeAlarmPresentation {
-  return { ...text, soundName: `alarm_${toneId}`, fadeInMs: FADE_IN_MS };
+function toNativeArguments(request: AlarmRequest): [NativeAlarmPresentation, NativeAlarmTiming] {
+  const { at, toneId, snoozePolicy, ...text } = request;
+  return [
+    { ...text, soundName: `alarm_${toneId}`, fadeInMs: FADE_IN_MS },
+    { ...snoozePolicy, atMs: at, maxDelayMs: ALARM_EXPIRY_MS },
+  ];
 }
 
 async function fixProblem(problem: AlarmProblem): Promise<void> {
@@ -31,25 +39,25 @@ async function fixProblem(problem: AlarmProblem): Promise<void> {
 export function createAlarmClock(): AlarmClock {
   const enqueueCommand = pLimit(1);
   const enqueueDelivery = pLimit(1);
-  let deferredRing: AlarmPresentation | null = null;
+  let deferredRing: AlarmOptions | null = null;
 
   /** A caller that has not seen every press may be ringing an alarm that is already answered. */
-  async function ringOrDefer(presentation: AlarmPresentation): Promise<void> {
+  async function ringOrDefer(options: AlarmOptions): Promise<void> {
     const hasPendingActions = (await alarmClockModule.getPendingActions()).length > 0;
-    deferredRing = hasPendingActions ? presentation : null;
-    if (!hasPendingActions) await alarmClockModule.ring(toNativePresentation(presentation));
+    deferredRing = hasPendingActions ? options : null;
+    if (hasPendingActions) return;
+    await alarmClockModule.ring(...toNativeArguments({ ...options, at: Date.now() }));
   }
 
   async function retryDeferredRing(): Promise<void> {
     if (deferredRing) await ringOrDefer(deferredRing);
   }
 
-  function scheduleAlarm({ at, snoozeDurationMs, ...presentation }: AlarmRequest): Promise<void> {
+  function scheduleAlarm(request: AlarmRequest): Promise<void> {
     // A snooze that is delivered late has already elapsed, and its alarm must keep ringing.
-    if (at <= Date.now()) return ringOrDefer(presentation);
+    if (request.at <= Date.now()) return ringOrDefer(request);
     deferredRing = null;
-    const timing = { atMs: at, snoozeDurationMs, maxDelayMs: ALARM_EXPIRY_MS };
-    return alarmClockModule.schedule(toNativePresentation(presentation), timing);
+    return alarmClockModule.schedule(...toNativeArguments(request));
   }
 
   function cancelAlarm(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Alarm, AlarmWindow } from '@/types/alarm';
 import type { Phase } from '@/types/epoch';
-import type { AlarmActionEvent } from '@/types/platform/alarm';
+import type { AlarmActionEvent, SnoozePolicy } from '@/types/platform/alarm';
 import type { SessionSetup } from '@/types/sessionSetup';
 import type { Timestamp } from '@/types/time';
 
@@ -8,6 +8,7 @@ import { HOUR_MS, MINUTE_MS } from '../time/units';
 import { findNextOccurrence } from '../time/zonedTime';
 
 export const SNOOZE_MINUTES = 9;
+const SNOOZE_DURATION_MS = SNOOZE_MINUTES * MINUTE_MS;
 const MAX_SNOOZE_COUNT = 3;
 const UNANSWERED_TIMEOUT_MS = 5 * MINUTE_MS;
 export const ALARM_EXPIRY_MS = 3 * HOUR_MS;
@@ -29,10 +30,18 @@ export function countRemainingSnoozes(alarm: Alarm): number {
   return MAX_SNOOZE_COUNT - alarm.snoozeCount;
 }
 
+export function getSnoozePolicy(alarm: Alarm): SnoozePolicy {
+  return {
+    snoozeDurationMs: SNOOZE_DURATION_MS,
+    remainingSnoozeCount: countRemainingSnoozes(alarm),
+    unansweredTimeoutMs: UNANSWERED_TIMEOUT_MS,
+  };
+}
+
 /** A snoozed alarm has no smart window. With no snooze left, `alarm` is returned unchanged. */
 export function snoozeAlarm(alarm: Alarm, time: Timestamp): Alarm {
   if (countRemainingSnoozes(alarm) === 0) return alarm;
-  const ringAt = time + SNOOZE_MINUTES * MINUTE_MS;
+  const ringAt = time + SNOOZE_DURATION_MS;
   return {
     ...alarm,
     windowStart: ringAt,

@@ -11,6 +11,8 @@ async function startNightIn(forcedPhase, { time = '2025-03-11T05:00Z', ...setup 
 }
 
 const formatTime = (time) => new Date(time).toISOString().slice(11, 16);
+const parseTime = (time) => Date.parse(`2025-03-11T${time}Z`);
+const getAlarm = (app) => app.alarm.store.getState().alarm;
 const getSystemAlarm = (app) => app.platform.alarmClock.state.getState();
 const answerAlarm = (app, action) =>
   app.tracking.answerAlarm({ action, at: app.platform.clock.getTime() });
@@ -100,14 +102,14 @@ describe('Dismiss', () => {
     const app = await startNightIn('deep');
     await app.advanceTo('07:05');
 
-    await app.tracking.answerAlarm({ action: 'dismiss', at: Date.parse('2025-03-11T07:04:59Z') });
+    await app.tracking.answerAlarm({ action: 'dismiss', at: parseTime('07:04:59') });
 
     expect(await waitForRing(app)).toBeNull();
   });
 
   it('asks for no Morning Check-in when the interrupted session was deleted', async () => {
     const app = await (await startNightIn('deep')).relaunch();
-    await app.history.deleteSession(app.alarm.store.getState().alarm.sessionId);
+    await app.history.deleteSession(getAlarm(app).sessionId);
     await waitForRing(app);
 
     await answerAlarm(app, 'dismiss');
@@ -118,10 +120,7 @@ describe('Dismiss', () => {
   it("from an earlier night's notification is ignored", async () => {
     const app = await startNightIn('deep');
 
-    await app.platform.alarmClock.pressNotificationButton({
-      action: 'dismiss',
-      at: Date.parse('2025-03-10T07:00Z'),
-    });
+    await app.tracking.answerAlarm({ action: 'dismiss', at: Date.parse('2025-03-10T07:00Z') });
 
     expect(await waitForRing(app)).toBe('07:00');
   });
@@ -156,7 +155,7 @@ describe('Snooze', () => {
 
     await Promise.all([answerAlarm(app, 'snooze'), answerAlarm(app, 'snooze')]);
 
-    expect(app.alarm.store.getState().alarm.snoozeCount).toBe(1);
+    expect(getAlarm(app).snoozeCount).toBe(1);
   });
 
   it('happens by itself after 5 unanswered minutes', async () => {
@@ -167,13 +166,22 @@ describe('Snooze', () => {
     expect(await waitForRing(app)).toBe('07:14');
   });
 
+  it('counts a timeout once when the app and the system both detect it', async () => {
+    const app = await startNightIn('deep');
+    await app.advanceTo('07:05');
+
+    await answerAlarm(app, 'snooze');
+
+    expect(getAlarm(app).snoozeCount).toBe(1);
+  });
+
   it('does not happen when a process suspended during the ring resumes in the afternoon', async () => {
     const app = await startNightIn('deep');
     await waitForRing(app);
 
-    await app.platform.clock.jumpTo(Date.parse('2025-03-11T15:00Z'));
+    await app.platform.clock.jumpTo(parseTime('15:00'));
 
-    expect(app.alarm.store.getState().alarm).toBeNull();
+    expect(getAlarm(app)).toBeNull();
   });
 
   it('is no longer offered after the third, and the last ring continues', async () => {
@@ -181,7 +189,7 @@ describe('Snooze', () => {
 
     await app.advanceTo('08:30');
 
-    expect(formatTime(app.alarm.store.getState().alarm.ringingSince)).toBe('07:42');
+    expect(formatTime(getAlarm(app).ringingSince)).toBe('07:42');
     expect(getSystemAlarm(app).ringing.snoozeLabel).toBeNull();
   });
 });
@@ -194,8 +202,8 @@ describe('after the process is killed', () => {
     expect(await waitForRing(await app.relaunch())).toBe('07:00');
   });
 
-  it('is ringing when its notification launches the app', async () => {
-    const app = await (await startNightIn('deep')).relaunch(Date.parse('2025-03-11T07:08Z'));
+  it('is ringing at launch when the system reports no timeout', async () => {
+    const app = await (await startNightIn('deep')).relaunch(parseTime('07:08'));
 
     await app.platform.clock.advance(10 * SECOND_MS);
 
@@ -205,14 +213,69 @@ describe('after the process is killed', () => {
   it('is dropped when the new process was suspended until the afternoon', async () => {
     const app = await (await startNightIn('deep')).relaunch();
 
-    await app.platform.clock.jumpTo(Date.parse('2025-03-11T15:00Z'));
+    await app.platform.clock.jumpTo(parseTime('15:00'));
 
-    expect(app.alarm.store.getState().alarm).toBeNull();
+    expect(getAlarm(app)).toBeNull();
   });
 
   it('is dropped when the phone was off until the afternoon', async () => {
-    const app = await (await startNightIn('deep')).relaunch(Date.parse('2025-03-11T15:00Z'));
+    const app = await (await startNightIn('deep')).relaunch(parseTime('15:00'));
 
-    expect(app.alarm.store.getState().alarm).toBeNull();
+    expect(getAlarm(app)).toBeNull();
+  });
+});
+
+describe('the launch after the alarm rang without the app', () => {
+  /** Kills the app before its 07:00 alarm. `presses` maps a time to the button pressed then. */
+  async function launchAfterAlarm(launchTime, presses = {}) {
+    const killedApp = await startNightIn('deep');
+    const { alarmClock } = killedApp.platform;
+    for (const [time, action] of Object.entries(presses)) {
+      alarmClock.runWithoutApp(parseTime(time));
+      await alarmClock.pressNotificationButton({ action, at: parseTime(time) });
+    }
+    alarmClock.runWithoutApp(parseTime(launchTime));
+    const app = await killedApp.relaunch(parseTime(launchTime));
+    await app.platform.alarmClock.waitForDelivery();
+    await app.platform.clock.advance(SECOND_MS);
+    return app;
+  }
+
+  it('shows the snooze that began after 5 unanswered minutes', async () => {
+    const app = await launchAfterAlarm('07:08');
+
+    expect(getAlarm(app)).toMatchObject({
+      ringAt: parseTime('07:14'),
+      ringingSince: null,
+      snoozeCount: 1,
+    });
+  });
+
+  it('counts pressed and automatic snoozes together', async () => {
+    const app = await launchAfterAlarm('07:20', { '07:01': 'snooze' });
+
+    expect(getAlarm(app)).toMatchObject({ ringAt: parseTime('07:24'), snoozeCount: 2 });
+  });
+
+  it('continues the last ring after three automatic snoozes', async () => {
+    const app = await launchAfterAlarm('08:30');
+
+    expect(getSystemAlarm(app).ringing).toMatchObject({ snoozeLabel: null });
+  });
+
+  it('has no alarm when Dismiss followed an automatic snooze', async () => {
+    const app = await launchAfterAlarm('07:30', { '07:15': 'dismiss' });
+
+    expect(getAlarm(app)).toBeNull();
+  });
+
+  it('leaves the system only the remaining snoozes', async () => {
+    const app = await launchAfterAlarm('07:08');
+
+    expect(getSystemAlarm(app).scheduled.snoozePolicy).toEqual({
+      snoozeDurationMs: 540_000,
+      remainingSnoozeCount: 2,
+      unansweredTimeoutMs: 300_000,
+    });
   });
 });

@@ -4,17 +4,16 @@ import type { AlarmRepository } from '@/database/alarmRepository';
 import {
   advanceAlarm,
   countRemainingSnoozes,
+  getSnoozePolicy,
   hasAlarmExpired,
-  SNOOZE_MINUTES,
   snoozeAlarm,
 } from '@/domain/alarm/smartAlarm';
-import { MINUTE_MS } from '@/domain/time/units';
 import { i18n } from '@/i18n';
 import type { AlarmStore } from '@/stores/alarmStore';
 import type { Alarm } from '@/types/alarm';
 import type { Phase } from '@/types/epoch';
 import type { PlatformServices } from '@/types/platform';
-import type { AlarmPresentation } from '@/types/platform/alarm';
+import type { AlarmOptions } from '@/types/platform/alarm';
 import type { Timestamp } from '@/types/time';
 
 interface Dependencies extends Pick<PlatformServices, 'alarmClock' | 'clock'> {
@@ -34,13 +33,14 @@ export interface AlarmService {
   restoreAlarm(): Promise<void>;
 }
 
-function buildPresentation(alarm: Alarm): AlarmPresentation {
+function buildAlarmOptions(alarm: Alarm): AlarmOptions {
   return {
     toneId: alarm.toneId,
     title: i18n.t('alarm.notificationTitle'),
     body: i18n.t('alarm.timeToWake'),
     snoozeLabel: countRemainingSnoozes(alarm) > 0 ? i18n.t('alarm.snooze') : null,
     dismissLabel: i18n.t('alarm.dismiss'),
+    snoozePolicy: getSnoozePolicy(alarm),
   };
 }
 
@@ -50,10 +50,9 @@ export function createAlarmService(dependencies: Dependencies): AlarmService {
 
   function updateAlarmClock(alarm: Alarm | null): Promise<void> {
     if (alarm === null) return alarmClock.cancel();
-    const presentation = buildPresentation(alarm);
-    if (alarm.ringingSince !== null) return alarmClock.ring(presentation);
-    const snoozeDurationMs = SNOOZE_MINUTES * MINUTE_MS;
-    return alarmClock.schedule({ ...presentation, at: alarm.ringAt, snoozeDurationMs });
+    const options = buildAlarmOptions(alarm);
+    if (alarm.ringingSince !== null) return alarmClock.ring(options);
+    return alarmClock.schedule({ ...options, at: alarm.ringAt });
   }
 
   async function replaceAlarm(alarm: Alarm | null): Promise<void> {

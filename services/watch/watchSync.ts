@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { countRemainingSnoozes, SNOOZE_MINUTES } from '@/domain/alarm/smartAlarm';
-import { MINUTE_MS } from '@/domain/time/units';
+import { getSnoozePolicy } from '@/domain/alarm/smartAlarm';
 import type { AlarmStore } from '@/stores/alarmStore';
 import type { TrackingStore } from '@/stores/trackingStore';
 import type { Alarm } from '@/types/alarm';
@@ -26,14 +25,15 @@ const messageSchema: z.ZodType<WatchMessage> = z.object({
 });
 
 function buildWatchAlarm(alarm: Alarm): WatchAlarm {
+  const { remainingSnoozeCount, snoozeDurationMs } = getSnoozePolicy(alarm);
   return {
     sessionId: alarm.sessionId,
     snoozeCount: alarm.snoozeCount,
     windowStart: alarm.windowStart,
     ringAt: alarm.ringAt,
     ringingSince: alarm.ringingSince,
-    remainingSnoozeCount: countRemainingSnoozes(alarm),
-    snoozeDurationMs: SNOOZE_MINUTES * MINUTE_MS,
+    remainingSnoozeCount,
+    snoozeDurationMs,
   };
 }
 

@@ -12,15 +12,25 @@ export interface AlarmPresentation {
   dismissLabel: string;
 }
 
-export interface AlarmRequest extends AlarmPresentation {
-  at: Timestamp;
-  /** Lets the system repeat a snoozed alarm if JavaScript cannot run in time to schedule it. */
+/** Lets the system snooze the alarm while JavaScript cannot run. */
+export interface SnoozePolicy {
   snoozeDurationMs: number;
+  remainingSnoozeCount: number;
+  /** A ring snoozes itself after this time. AlarmKit, which has no timeout, ignores it. */
+  unansweredTimeoutMs: number;
+}
+
+export interface AlarmOptions extends AlarmPresentation {
+  snoozePolicy: SnoozePolicy;
+}
+
+export interface AlarmRequest extends AlarmOptions {
+  at: Timestamp;
 }
 
 export interface AlarmActionEvent {
   action: AlarmAction;
-  /** When the user pressed the button, which can be long before the event is delivered. */
+  /** The time of the press or timeout, which can be long before the event is delivered. */
   at: Timestamp;
 }
 
@@ -31,11 +41,11 @@ export interface AlarmClock {
   /** Removes the scheduled alarm, and silences it if it is ringing. */
   cancel(): Promise<void>;
   /** Rings now, with rising volume and vibration. Does nothing if already ringing. */
-  ring(presentation: AlarmPresentation): Promise<void>;
+  ring(options: AlarmOptions): Promise<void>;
   getProblems(): Promise<AlarmProblem[]>;
   /** Asks for the missing authorization, or opens the system page that resolves `problem`. */
   fixProblem(problem: AlarmProblem): Promise<void>;
-  /** Delivers buttons pressed outside the app, including those pressed before subscribing. */
+  /** Delivers the system alarm's presses and timeouts, including those from before subscribing. */
   subscribeToActions(listener: (event: AlarmActionEvent) => Promise<void>): Unsubscribe;
 }
 
