@@ -2,7 +2,7 @@ import { Router } from 'express';
 
 import { deleteAccount } from './accountQueries.ts';
 import { codeRequestSchema, verifyRequestSchema } from './authSchemas.ts';
-import type { Mailer } from './mailer.ts';
+import { type Mailer, RecipientRejectedError } from './mailer.ts';
 import { createRateLimiter, getClientAddress, type SignInRateLimits } from './rateLimits.ts';
 import { authenticateRequest, revokeSession } from './sessions.ts';
 import { createSignInCodes } from './signInCodes.ts';
@@ -20,24 +20,34 @@ export interface AuthDependencies {
 export function createAuthRoutes(dependencies: AuthDependencies): Router {
   const { database, mailer, signInCodeSecret, rateLimits } = dependencies;
   const signInCodes = createSignInCodes(database, signInCodeSecret);
-  const limitCodesPerEmail = createRateLimiter(database, rateLimits, 'codesPerEmail');
-  const limitCodesPerAddress = createRateLimiter(database, rateLimits, 'codesPerAddress');
-  const limitVerifications = createRateLimiter(database, rateLimits, 'verificationsPerAddress');
+  const emailLimiter = createRateLimiter(database, rateLimits, 'codesPerEmail');
+  const addressLimiter = createRateLimiter(database, rateLimits, 'codesPerAddress');
+  const verificationLimiter = createRateLimiter(database, rateLimits, 'verificationsPerAddress');
   const router = Router();
 
   // This route never reads accounts, so neither its reply nor its timing reveals one.
   router.post('/auth/code', async (request, response) => {
     const { email, language } = parseRequest(codeRequestSchema, request.body);
-    await limitCodesPerAddress(getClientAddress(request));
-    await limitCodesPerEmail(email);
-    const code = await signInCodes.issueCode(email);
-    await mailer.sendEmail(email, renderSignInEmail(code, language));
+    const clientAddress = getClientAddress(request);
+    await addressLimiter.countRequest(clientAddress);
+    await emailLimiter.countRequest(email);
+    await signInCodes.issueCode(email, async (code) => {
+      try {
+        await mailer.sendEmail(email, renderSignInEmail(code, language));
+      } catch (error) {
+        await emailLimiter.refundRequest(email);
+        // The client chooses the recipient, so rejections must stay limited.
+        const isOutage = !(error instanceof RecipientRejectedError);
+        if (isOutage) await addressLimiter.refundRequest(clientAddress);
+        throw error;
+      }
+    });
     response.status(204).end();
   });
 
   router.post('/auth/verify', async (request, response) => {
     const { email, code } = parseRequest(verifyRequestSchema, request.body);
-    await limitVerifications(getClientAddress(request));
+    await verificationLimiter.countRequest(getClientAddress(request));
     response.json(await signInCodes.redeemCode(email, code));
   });
 

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 
 import type { EmailContent } from './signInEmail.ts';
 import { ApiError } from '../http/apiError.ts';
@@ -6,8 +7,29 @@ import { ApiError } from '../http/apiError.ts';
 /** Shorter than the app's 10 s request timeout, so that the app receives the error code. */
 const SMTP_TIMEOUT_MS = 8_000;
 
+const recipientRejectionSchema = z.object({
+  command: z.literal('RCPT TO'),
+  responseCode: z.number(),
+});
+
 export interface Mailer {
   sendEmail(recipient: string, content: EmailContent): Promise<void>;
+}
+
+/** Has no `cause`, because the SMTP response quotes the recipient and would be logged. */
+export class RecipientRejectedError extends ApiError {
+  constructor(responseCode: number) {
+    super(
+      'emailUnavailable',
+      `The SMTP server rejected the recipient with status ${responseCode}.`,
+    );
+  }
+}
+
+function throwSendError(cause: unknown): never {
+  const { data: rejection } = recipientRejectionSchema.safeParse(cause);
+  if (rejection) throw new RecipientRejectedError(rejection.responseCode);
+  throw new ApiError('emailUnavailable', 'The SMTP server did not accept the email.', { cause });
 }
 
 export function createMailer(smtpUrl: string, sender: string): Mailer {
@@ -20,13 +42,7 @@ export function createMailer(smtpUrl: string, sender: string): Mailer {
   });
   return {
     async sendEmail(recipient, content) {
-      try {
-        await transport.sendMail({ from: sender, to: recipient, ...content });
-      } catch (cause) {
-        throw new ApiError('emailUnavailable', 'The SMTP server did not accept the email.', {
-          cause,
-        });
-      }
+      await transport.sendMail({ from: sender, to: recipient, ...content }).catch(throwSendError);
     },
   };
 }

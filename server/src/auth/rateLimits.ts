@@ -15,6 +15,12 @@ interface RateLimit {
   windowSec: number;
 }
 
+interface RateLimiter {
+  /** Throws `rateLimited` when `key` exceeds its limit. */
+  countRequest(key: string): Promise<void>;
+  refundRequest(key: string): Promise<void>;
+}
+
 export interface SignInRateLimits {
   codesPerEmail: RateLimit;
   codesPerAddress: RateLimit;
@@ -35,12 +41,16 @@ export function getClientAddress({ ip = '' }: Request): string {
   return ipaddr.IPv6.networkAddressFromCIDR(`${ip}/${IPV6_SUBNET_PREFIX_BITS}`).toString();
 }
 
-/** Returns a function that counts one request for a key. All instances share the counters. */
+function hashKey(key: string): string {
+  return createHash('sha256').update(key).digest('hex');
+}
+
+/** All instances share the counters. */
 export function createRateLimiter(
   database: Queryable,
   limits: SignInRateLimits,
   limitName: keyof SignInRateLimits,
-): (key: string) => Promise<void> {
+): RateLimiter {
   const limiter = new RateLimiterPostgres({
     storeClient: database,
     storeType: 'pool',
@@ -52,15 +62,20 @@ export function createRateLimiter(
     duration: limits[limitName].windowSec,
   });
 
-  return async (key) => {
-    try {
-      await limiter.consume(createHash('sha256').update(key).digest('hex'));
-    } catch (rejection) {
-      if (!(rejection instanceof RateLimiterRes)) throw rejection;
-      const delaySec = Math.max(1, Math.ceil(rejection.msBeforeNext / millisecondsInSecond));
-      throw new ApiError('rateLimited', `Limit ${limitName} exceeded. Retry in ${delaySec} s.`, {
-        headers: { 'Retry-After': String(delaySec) },
-      });
-    }
+  return {
+    async countRequest(key) {
+      try {
+        await limiter.consume(hashKey(key));
+      } catch (rejection) {
+        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        const delaySec = Math.max(1, Math.ceil(rejection.msBeforeNext / millisecondsInSecond));
+        throw new ApiError('rateLimited', `Limit ${limitName} exceeded. Retry in ${delaySec} s.`, {
+          headers: { 'Retry-After': String(delaySec) },
+        });
+      }
+    },
+    async refundRequest(key) {
+      await limiter.reward(hashKey(key));
+    },
   };
 }

@@ -25,8 +25,8 @@ const REJECTION_MESSAGES = {
 type Rejection = keyof typeof REJECTION_MESSAGES;
 
 interface SignInCodes {
-  /** Returns a new code and invalidates the previous one. */
-  issueCode(email: string): Promise<string>;
+  /** The new code replaces the previous one only if `sendCode` succeeds. */
+  issueCode(email: string, sendCode: (code: string) => Promise<void>): Promise<void>;
   /** Creates the account on its first sign-in. */
   redeemCode(email: string, code: string): Promise<Session>;
 }
@@ -53,11 +53,11 @@ export function createSignInCodes(database: Database, secret: string): SignInCod
     createHmac('sha256', secret).update(`${email}:${code}`).digest();
 
   return {
-    async issueCode(email) {
+    async issueCode(email, sendCode) {
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+      await sendCode(code);
       const expiresAt = addMinutes(new Date(), CODE_LIFETIME_MINUTES);
       await replaceCode(database, { email, hash: hashCode(email, code), expiresAt });
-      return code;
     },
 
     async redeemCode(email, code) {
