@@ -1,14 +1,13 @@
-import { existsSync, mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, mkdirSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { convertPack } from './convertPack';
+import { createTemporaryDirectory } from '../pack/testBuilders';
 
 function buildOptions(fields = {}) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'conversion-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const directory = createTemporaryDirectory();
   const sourceDirectory = path.join(directory, 'source');
   const track = { file: 'rain.ogg', title: 'Rain', kind: 'sound', category: 'rain', ...fields };
   mkdirSync(sourceDirectory);

@@ -7,7 +7,6 @@ const LIBRARY_TITLE = {
   metadata: {
     id: 'en-lake',
     title: 'The Lake',
-    localizedTitles: { de: 'Der See' },
     kind: 'story',
     category: 'nature',
     language: 'en',
@@ -73,15 +72,6 @@ test('gives a replacement the metadata and cover of its library title', () => {
     metadata: { id: 'en-lake', title: 'The Lake', kind: 'story', premium: true },
     libraryCoverPath: '/covers/en-lake.svg',
   });
-});
-
-test.each([
-  [{}, { de: 'Der See' }],
-  [{ title: 'The Lake' }, { de: 'Der See' }],
-  [{ title: 'The Pond' }, undefined],
-])('gives a replacement with %j the localized titles %j', (fields, expected) => {
-  const [{ metadata }] = parseTracks({ id: 'en-lake', file: 'lake.wav', ...fields });
-  expect(metadata.localizedTitles).toEqual(expected);
 });
 
 test('removes the synthetic voice label from a replacement', () => {

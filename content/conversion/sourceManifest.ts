@@ -3,7 +3,14 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { parseFields } from './validation';
-import { NEUTRAL_LANGUAGE, type TrackMetadata, type TrackSource } from '../pack/types';
+import {
+  AGE_RANGES,
+  NARRATED_KINDS,
+  NEUTRAL_LANGUAGE,
+  TRACK_KINDS,
+  type TrackMetadata,
+  type TrackSource,
+} from '../pack/types';
 
 /** One validated track of a source manifest. Its files are relative to the source directory. */
 export interface Recording {
@@ -18,12 +25,6 @@ export interface Recording {
   libraryCoverPath?: string;
 }
 
-const SPOKEN_KINDS = ['story', 'kidsStory', 'meditation'];
-const TRANSLATED_FIELDS = [
-  ['title', 'localizedTitles'],
-  ['summary', 'localizedSummaries'],
-  ['series', 'localizedSeries'],
-] as const;
 /** Follows a source's `changes` note, which alone would not describe the converted audio. */
 const CONVERSION_NOTE = 'Loudness adjusted and re-encoded for Moonwake.';
 
@@ -56,7 +57,7 @@ const filesSchema = z.object({
 const metadataSchema = z.object({
   id: idSchema,
   title: textSchema,
-  kind: z.enum(['sound', 'music', 'story', 'kidsStory', 'meditation', 'brainwave']),
+  kind: z.enum(TRACK_KINDS),
   category: textSchema,
   language: languageSchema.default(NEUTRAL_LANGUAGE),
   premium: z.boolean().default(false),
@@ -64,7 +65,7 @@ const metadataSchema = z.object({
   summary: textSchema.optional(),
   localizedSummaries: translationsSchema.optional(),
   icon: textSchema.optional(),
-  ageRange: z.enum(['2-4', '5-7', '8-10']).optional(),
+  ageRange: z.enum(AGE_RANGES).optional(),
   series: textSchema.optional(),
   localizedSeries: translationsSchema.optional(),
   position: z.int().positive().optional(),
@@ -111,16 +112,6 @@ function deriveId(idPrefix: string, file: string): string {
   return `${idPrefix}${name.replace(/[^\p{L}\p{N}]+/gu, '-')}`;
 }
 
-/** Omits the translations of each text that `fields` changes. */
-function inheritMetadata(metadata: TrackMetadata, fields: Record<string, unknown>): TrackMetadata {
-  const inherited = { ...metadata };
-  for (const [textField, translationsField] of TRANSLATED_FIELDS) {
-    const isChanged = textField in fields && fields[textField] !== metadata[textField];
-    if (isChanged) delete inherited[translationsField];
-  }
-  return inherited;
-}
-
 function parseRecording(
   fields: Record<string, unknown>,
   location: string,
@@ -129,9 +120,9 @@ function parseRecording(
 ): Recording {
   const { file, id = deriveId(idPrefix, file) } = parseFields(identitySchema, fields, location);
   const replaced = library.find(({ metadata }) => metadata.id === id);
-  const inherited = replaced && inheritMetadata(replaced.metadata, fields);
-  const metadata = parseFields(metadataSchema, { ...inherited, ...fields, id }, location);
-  if (SPOKEN_KINDS.includes(metadata.kind) && metadata.language === NEUTRAL_LANGUAGE) {
+  const metadata = parseFields(metadataSchema, { ...replaced?.metadata, ...fields, id }, location);
+  const isNarrated = NARRATED_KINDS.some((kind) => kind === metadata.kind);
+  if (isNarrated && metadata.language === NEUTRAL_LANGUAGE) {
     throw new Error(`${location}: field "language" is required for kind ${metadata.kind}`);
   }
   return {

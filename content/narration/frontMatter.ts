@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const LANGUAGES = ['en', 'es', 'fr', 'de', 'it', 'ja'] as const;
+import { AGE_RANGES, NARRATED_KINDS } from '../pack/types';
 
 const MAX_SUMMARY_LENGTH = 160;
 const CATEGORIES_BY_KIND = {
@@ -14,12 +14,12 @@ const textSchema = z.string().trim().min(1);
 export const frontMatterSchema = z
   .strictObject({
     title: textSchema,
-    kind: z.enum(['story', 'kidsStory', 'meditation']),
+    kind: z.enum(NARRATED_KINDS),
     category: textSchema,
     summary: textSchema.max(MAX_SUMMARY_LENGTH),
     voice: z.enum(['female', 'male']).optional(),
     premium: z.boolean(),
-    ageRange: z.enum(['2-4', '5-7', '8-10']).optional(),
+    ageRange: z.enum(AGE_RANGES).optional(),
     series: textSchema.optional(),
     position: z.int().positive().optional(),
     coverDescription: textSchema,
@@ -40,4 +40,3 @@ export const frontMatterSchema = z
   });
 
 export type FrontMatter = z.infer<typeof frontMatterSchema>;
-export type Language = (typeof LANGUAGES)[number];

@@ -4,8 +4,8 @@ import path from 'node:path';
 import Papa from 'papaparse';
 import { z } from 'zod';
 
-import type { Language } from './frontMatter';
 import { parseFields } from '../conversion/validation';
+import type { Language } from '../pack/types';
 
 /** `written` has no regular expression syntax, so it needs no escaping. */
 const respellingSchema = z.strictObject({

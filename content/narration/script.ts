@@ -4,9 +4,10 @@ import path from 'node:path';
 import matter from 'gray-matter';
 import { z } from 'zod';
 
-import { type FrontMatter, frontMatterSchema, type Language, LANGUAGES } from './frontMatter';
+import { type FrontMatter, frontMatterSchema } from './frontMatter';
 import { splitSentences } from './sentences';
 import { parseFields, wrapError } from '../conversion/validation';
+import { type Language, LANGUAGES } from '../pack/types';
 
 export interface Paragraph {
   sentences: string[];

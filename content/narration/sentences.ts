@@ -1,4 +1,4 @@
-import type { Language } from './frontMatter';
+import type { Language } from '../pack/types';
 
 /**
  * Terminal punctuation, an optional closing quotation mark (spaced in French, “ in German), then

@@ -3,9 +3,8 @@ import { fliteEngine } from './engines/flite';
 import { openJtalkEngine } from './engines/openJtalk';
 import { createPicoEngine } from './engines/pico';
 import type { SpeechEngine } from './engines/types';
-import type { Language } from './frontMatter';
 import type { Script } from './script';
-import type { TrackCredits } from '../pack/types';
+import type { Language, TrackCredits } from '../pack/types';
 
 export interface Voice {
   name: string;

@@ -3,16 +3,16 @@ import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { z } from 'zod';
 
-const languageSchema = z.enum(['en', 'es', 'fr', 'de', 'it', 'ja']);
+import { type Language, LANGUAGES } from './types';
+
 const translationsSchema = z.object(mapLanguages(() => z.string().trim().min(1)));
 
-export type Language = z.infer<typeof languageSchema>;
 export type Translations = Record<Language, string>;
 
 export function mapLanguages<Value>(
   getValue: (language: Language) => Value,
 ): Record<Language, Value> {
-  const entries = languageSchema.options.map((language) => [language, getValue(language)]);
+  const entries = LANGUAGES.map((language) => [language, getValue(language)]);
   return Object.fromEntries(entries);
 }
 

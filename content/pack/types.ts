@@ -1,4 +1,11 @@
-export type TrackKind = 'sound' | 'music' | 'story' | 'kidsStory' | 'meditation' | 'brainwave';
+export const NARRATED_KINDS = ['story', 'kidsStory', 'meditation'] as const;
+export const TRACK_KINDS = ['sound', 'music', ...NARRATED_KINDS, 'brainwave'] as const;
+export type TrackKind = (typeof TRACK_KINDS)[number];
+
+export const AGE_RANGES = ['2-4', '5-7', '8-10'] as const;
+
+export const LANGUAGES = ['en', 'es', 'fr', 'de', 'it', 'ja'] as const;
+export type Language = (typeof LANGUAGES)[number];
 
 /** The ISO 639 code for "no linguistic content". Such tracks pass every language filter. */
 export const NEUTRAL_LANGUAGE = 'zxx';
@@ -25,7 +32,7 @@ export interface TrackMetadata {
   /** An Ionicons glyph name, for sounds. */
   icon?: string;
   credits?: TrackCredits;
-  ageRange?: '2-4' | '5-7' | '8-10';
+  ageRange?: (typeof AGE_RANGES)[number];
   /** Display name of the series, course or music collection. */
   series?: string;
   localizedSeries?: Record<string, string>;

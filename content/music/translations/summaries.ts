@@ -1,5 +1,6 @@
 import { getInstrumentLabels, getTextureLabels } from '.';
-import { type Language, mapLanguages, type Translations } from '../../pack/translations';
+import { mapLanguages, type Translations } from '../../pack/translations';
+import type { Language } from '../../pack/types';
 import { GROOVES } from '../grooves';
 import type { InstrumentName } from '../instruments';
 import type { PieceDefinition } from '../types';
