@@ -16,6 +16,8 @@ interface Dependencies extends Pick<PlatformServices, 'clock'> {
 /** Turns the server's entitlement record into the limits in force. */
 export interface EntitlementService {
   store: LimitsStore;
+  /** Applies an expiry now. Clock ticks also do, but they stop on a locked Android phone. */
+  updateLimits(): void;
   /** A network failure leaves the cached entitlement as it is. */
   refreshEntitlement(): Promise<ApiResult<Entitlement>>;
   /** Has the server verify `purchase`, and caches the entitlement that results. */
@@ -50,6 +52,7 @@ export function createEntitlementService({ clock, account }: Dependencies): Enti
 
   return {
     store,
+    updateLimits,
     refreshEntitlement: () => requestEntitlement((client) => client.GET('/entitlement')),
     submitPurchase(purchase) {
       const body = { store: purchase.store, receipt: purchase.receipt };

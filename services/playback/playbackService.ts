@@ -16,8 +16,10 @@ import {
 } from './mixPlayback';
 import { createTrackPlayback, type TrackDependencies } from './trackPlayback';
 import { createTransport, type TransportDependencies } from './transport';
+import type { EntitlementService } from '../account/entitlementService';
 
 interface Dependencies extends MixDependencies, TrackDependencies, TransportDependencies {
+  entitlement: EntitlementService;
   trackingStore: TrackingStore;
 }
 
@@ -51,9 +53,12 @@ function getTimerPreferenceName(track: CatalogTrack): 'narrationTimer' | 'musicT
 }
 
 export function createPlaybackService(dependencies: Dependencies): PlaybackService {
-  const { catalog, limitsStore, mediaPreferencesStore, trackingStore } = dependencies;
+  const { catalog, entitlement, limitsStore, mediaPreferencesStore, trackingStore } = dependencies;
   const { playbackStore: store, progressStore } = dependencies;
-  const transport = createTransport(dependencies, () => trackPlayback.handleFadeEnd());
+  const transport = createTransport(dependencies, {
+    onFadeEnd: () => trackPlayback.handleFadeEnd(),
+    isResumeLocked,
+  });
   const backgroundSound = createBackgroundSound(dependencies, transport);
   const trackPlayback = createTrackPlayback(dependencies, transport, backgroundSound);
   const mixPlayback = createMixPlayback(dependencies, transport, stop);
@@ -69,6 +74,7 @@ export function createPlaybackService(dependencies: Dependencies): PlaybackServi
   /** Expiry never stops playback, and a night or a child's story may also be resumed after it. */
   function isResumeLocked(): boolean {
     if (trackingStore.getState().session) return false;
+    entitlement.updateLimits();
     const { activeTrack, activeMix } = store.getState();
     const { limits } = limitsStore.getState();
     if (activeTrack) {

@@ -40,9 +40,14 @@ export interface Transport {
   getPlayedMs(): number;
 }
 
+interface TransportCallbacks {
+  onFadeEnd(): void;
+  isResumeLocked(): boolean;
+}
+
 export function createTransport(
   dependencies: TransportDependencies,
-  onFadeEnd: () => void,
+  { onFadeEnd, isResumeLocked }: TransportCallbacks,
 ): Transport {
   const { clock, playbackStore, progressStore } = dependencies;
   const fadeTimer = createFadeTimer(clock, progressStore);
@@ -87,14 +92,17 @@ export function createTransport(
     if (isPlaying()) channel.setPlaying(true);
   }
 
+  function handlePlayingChange(channel: Channel, hasStarted: boolean): void {
+    if (hasStarted === isPlaying()) return;
+    // The lock screen starts a player natively, so the app can only pause it again.
+    if (hasStarted && isResumeLocked()) return setPlaying(false);
+    // Repeating the leader's own change to it could echo forever.
+    if (channel === channels[0]) setPlaying(hasStarted, channels.slice(1));
+  }
+
   function addChannel(options: ChannelOptions): void {
     const channel: Channel = createChannel(dependencies, options, {
-      onPlayingChange(hasStarted) {
-        // Commanding the leader from its own event could echo forever.
-        if (channel === channels[0] && hasStarted !== isPlaying()) {
-          setPlaying(hasStarted, channels.slice(1));
-        }
-      },
+      onPlayingChange: (hasStarted) => handlePlayingChange(channel, hasStarted),
       onTick() {
         if (channel === channels[0] && isPlaying()) handleTick();
       },
