@@ -9,6 +9,7 @@ import type { LibraryService } from '../library/libraryService';
 export interface Bookmark {
   getPositionSec(): number;
   recordPosition(positionSec: number): void;
+  /** Returns to the start, unless the listener fell asleep before the end. */
   recordCompletion(): void;
   /** Moves back to the sentence heard at `time`. Returns false if listening had ended by then. */
   recordSleepOnset(time: Timestamp): boolean;
@@ -22,6 +23,7 @@ export function createBookmark(
   // Sleep is confirmed minutes after it began, so the time of every sentence is kept.
   const history: { time: Timestamp; positionSec: number }[] = [];
   let lastHeardAt: Timestamp = -Infinity;
+  let didFallAsleep = false;
 
   return {
     getPositionSec: () =>
@@ -29,16 +31,21 @@ export function createBookmark(
     recordPosition(playedSec) {
       const positionSec = findResumeSec(playedSec, transcript, recordingTranscript);
       lastHeardAt = clock.getTime();
+      didFallAsleep = false;
       const isSaved = positionSec === library.getResumeSec(trackId);
       if (isSaved && positionSec === history.at(-1)?.positionSec) return;
       history.push({ time: lastHeardAt, positionSec });
       library.saveProgress(trackId, { positionSec });
     },
-    recordCompletion: () => library.saveProgress(trackId, { positionSec: 0, isCompleted: true }),
+    recordCompletion() {
+      const positionSec = didFallAsleep ? library.getResumeSec(trackId) : 0;
+      library.saveProgress(trackId, { positionSec, didFallAsleep, isCompleted: true });
+    },
     recordSleepOnset(time) {
       if (time > lastHeardAt) return false;
       const { positionSec } = history.filter((entry) => entry.time <= time).at(-1) ?? history[0];
-      library.saveProgress(trackId, { positionSec, didFallAsleep: true });
+      didFallAsleep = true;
+      library.saveProgress(trackId, { positionSec, didFallAsleep });
       return true;
     },
   };

@@ -43,6 +43,15 @@ test('a story that ends before sleep is confirmed still resumes at sleep onset',
   expect(getProgress(app)).toMatchObject({ positionSec: 950, didFallAsleep: true });
 });
 
+test('a story that ends during the fade still resumes at sleep onset', async () => {
+  const app = await fallAsleepTo('story', '22:04');
+  await app.advanceTo('22:14');
+
+  await app.platform.audioOutput.players[0].reportStatus({ state: 'finished' });
+
+  expect(getProgress(app)).toMatchObject({ positionSec: 200, didFallAsleep: true });
+});
+
 test('a story heard to its end while awake is complete', async () => {
   const app = await fallAsleepTo('story', '22:25');
 
