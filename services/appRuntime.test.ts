@@ -105,6 +105,42 @@ describe('deleteAllData', () => {
     expect(getServices(runtime).profile.store.getState().profile).toBeNull();
   });
 
+  test('revokes the token without waiting for the server', async () => {
+    const { runtime, server } = await startPopulatedRuntime();
+    let resolveResponse;
+    const sendRequest = jest
+      .spyOn(server, 'sendRequest')
+      .mockReturnValueOnce(new Promise((resolve) => (resolveResponse = resolve)));
+
+    await runtime.deleteAllData();
+
+    const [request] = sendRequest.mock.calls[0];
+    expect(request.url).toBe('http://api.test/auth/sign-out');
+    expect(request.headers.get('Authorization')).toBe('Bearer token-1');
+    expect(request.signal.aborted).toBe(false);
+    resolveResponse(new Response(null, { status: 204 }));
+  });
+
+  test('revokes the token after a failed start', async () => {
+    const { app, server } = await launchSignedInApp();
+    await app.dispose();
+    jest.spyOn(app.platform.databaseFile, 'open').mockRejectedValueOnce(new Error('Corrupt file.'));
+    const runtime = await startRuntime(app.platform);
+
+    await runtime.deleteAllData();
+
+    expect(server.requestedRoutes).toContain('POST /auth/sign-out');
+  });
+
+  test('proceeds when the token cannot be read', async () => {
+    const { platform, runtime } = await startPopulatedRuntime();
+    jest.spyOn(platform.secretStore, 'get').mockRejectedValue(new Error('Decryption failed.'));
+
+    await runtime.deleteAllData();
+
+    expect(platform.secretStore.state.getState()).toEqual({});
+  });
+
   test('a server response that arrives afterward writes nothing', async () => {
     const { platform, runtime, server } = await startPopulatedRuntime();
     let resolveResponse;

@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from 'zustand';
 import type { PlatformServices } from '@/types/platform';
 import { FILE_DIRECTORIES, SECRET_NAMES } from '@/types/platform/storage';
 
+import { revokeToken } from './account/apiToken';
+import { createApiClient } from './api/apiClient';
 import { createServices, type Services } from './createServices';
 
 export type RuntimeState =
@@ -23,6 +25,17 @@ async function stopServices({ tracking, dispose, platform }: Services): Promise<
     .stopSession()
     .catch((error) => platform.logger.logError('Stopping the session failed.', error));
   await dispose();
+}
+
+/** Waits only for the secret store. The request has its own client, which outlives the services. */
+async function startTokenRevocation(platform: PlatformServices): Promise<void> {
+  const { logger, secretStore } = platform;
+  try {
+    const token = await secretStore.get('apiToken');
+    void revokeToken({ api: createApiClient(platform), logger }, token);
+  } catch (error) {
+    logger.logError('Reading "apiToken" for revocation failed.', error);
+  }
 }
 
 /** Keys go after the files that they encrypt, so that a failure leaves nothing unreadable. */
@@ -54,6 +67,7 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
       if (state.status === 'ready') await stopServices(state.services);
       await platform.alarmClock.cancel();
       await platform.notifier.cancelAll();
+      await startTokenRevocation(platform);
       await eraseStorage(platform);
     } finally {
       await start();

@@ -2,6 +2,7 @@ import type { AccountStore } from '@/stores/accountStore';
 import type { LocaleStore } from '@/stores/localeStore';
 import type { PlatformServices } from '@/types/platform';
 
+import { buildAuthorizationHeaders, revokeToken } from './apiToken';
 import type { ApiCall, ApiClient, ApiFailure, ApiResult } from '../api/apiClient';
 
 const UNAUTHORIZED: ApiFailure = { isOk: false, code: 'unauthorized' };
@@ -32,16 +33,12 @@ export interface AccountService {
 }
 
 export async function createAccountService(dependencies: Dependencies): Promise<AccountService> {
-  const { logger, secretStore, api, accountStore, localeStore } = dependencies;
+  const { secretStore, api, accountStore, localeStore } = dependencies;
   const storedAccount = accountStore.getState().account;
   // iOS keeps the keychain after an uninstall, so a token counts only together with its account.
   let token = storedAccount && (await secretStore.get('apiToken'));
   // A backup restores the account to another phone without its token.
   if (storedAccount && !token) accountStore.setState({ account: null });
-
-  function getAuthorizationHeaders(): Record<string, string> {
-    return token ? { Authorization: `Bearer ${token}` } : {};
-  }
 
   async function forgetToken(): Promise<void> {
     token = null;
@@ -57,7 +54,7 @@ export async function createAccountService(dependencies: Dependencies): Promise<
   async function sendAuthorized<Data>(call: ApiCall<Data>): Promise<ApiResult<Data>> {
     const requestToken = token;
     if (requestToken === null) return UNAUTHORIZED;
-    const result = await api.send(call, getAuthorizationHeaders());
+    const result = await api.send(call, buildAuthorizationHeaders(requestToken));
     if (token !== requestToken) return UNAUTHORIZED;
     if (!result.isOk && result.code === 'unauthorized') await forgetToken();
     return result;
@@ -65,7 +62,7 @@ export async function createAccountService(dependencies: Dependencies): Promise<
 
   return {
     store: accountStore,
-    getAuthorizationHeaders,
+    getAuthorizationHeaders: () => buildAuthorizationHeaders(token),
     sendAuthorized,
     forgetToken,
     requestCode(email) {
@@ -83,10 +80,9 @@ export async function createAccountService(dependencies: Dependencies): Promise<
       return result;
     },
     async signOut() {
-      const headers = getAuthorizationHeaders();
+      const previousToken = token;
       await clearAccount();
-      const result = await api.send((client) => client.POST('/auth/sign-out'), headers);
-      if (!result.isOk) logger.logError(`Revoking the token failed: ${result.code}.`, result.cause);
+      await revokeToken(dependencies, previousToken);
     },
     async deleteAccount() {
       const result = await sendAuthorized((client) => client.DELETE('/account'));
