@@ -31,6 +31,26 @@ it('refuses a database written by a newer app', async () => {
   await expect(applyMigrations(database, [])).rejects.toThrow('newer than the supported version 0');
 });
 
+it('closes a database that it refuses', async () => {
+  const connection = await createMemoryDatabaseFile().open();
+  await connection.executeScript('PRAGMA user_version = 999');
+  const close = jest.spyOn(connection, 'close');
+
+  await expect(openDatabase({ open: async () => connection })).rejects.toThrow('version 999');
+
+  expect(close).toHaveBeenCalledTimes(1);
+});
+
+it('reports a full disk, after which SQLite has already rolled back', async () => {
+  await database.query('PRAGMA max_page_count = 1');
+
+  const transaction = database.runTransaction((connection) =>
+    connection.query("INSERT INTO downloads VALUES ('track', zeroblob(100000))"),
+  );
+
+  await expect(transaction).rejects.toThrow('disk is full');
+});
+
 it("keeps a concurrent write out of another task's failed transaction", async () => {
   const transaction = database.runTransaction((connection) => connection.query('NOT SQL'));
 

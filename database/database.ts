@@ -21,7 +21,10 @@ function serializeAccess(connection: SqlConnection): Database {
       await task(connection);
       await connection.executeScript('COMMIT');
     } catch (error) {
-      await connection.executeScript('ROLLBACK');
+      // After some errors, such as a full disk, SQLite has already rolled back.
+      await connection.executeScript('ROLLBACK').catch((rollbackError) => {
+        throw new Error(`${error}; ROLLBACK then failed with ${rollbackError}`, { cause: error });
+      });
       throw error;
     }
   }
@@ -52,8 +55,13 @@ export async function applyMigrations(database: Database, migrations: string[]):
 
 export async function openDatabase(file: DatabaseFile): Promise<Database> {
   const connection = await file.open();
-  await connection.executeScript('PRAGMA foreign_keys = ON');
-  const database = serializeAccess(connection);
-  await applyMigrations(database, MIGRATIONS);
-  return database;
+  try {
+    await connection.executeScript('PRAGMA foreign_keys = ON');
+    const database = serializeAccess(connection);
+    await applyMigrations(database, MIGRATIONS);
+    return database;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
 }
