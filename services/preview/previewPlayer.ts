@@ -30,7 +30,12 @@ export function createPreviewPlayer(audioOutput: AudioOutput): PreviewPlayer {
         resolve();
       };
       store.setState({ playingId: id, progress: 0 });
-      player.play();
+      try {
+        player.play();
+      } catch (error) {
+        reject(error);
+        stopCurrentPreview();
+      }
     });
   }
 
