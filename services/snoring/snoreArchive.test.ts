@@ -19,9 +19,9 @@ beforeEach(async () => {
   });
 });
 
-const addEvent = (peakDb) =>
+const addEvent = (peakDb, startSec = 0) =>
   archive.addEvent(SESSION, {
-    startSec: peakDb,
+    startSec,
     durationSec: 20,
     peakDb,
     clipSamples: new Int16Array(160).fill(100),
@@ -29,11 +29,20 @@ const addEvent = (peakDb) =>
 const listEvents = async () => (await app.history.findSessionDetail(SESSION.id)).snoreEvents;
 
 it('keeps clips for the loudest 100 events only', async () => {
-  for (const peakDb of [41, ...Array(99).fill(50), 60, 40]) await addEvent(peakDb);
+  const peaksDb = [41, ...Array(99).fill(50), 60, 40];
+  for (const [index, peakDb] of peaksDb.entries()) await addEvent(peakDb, index * 60);
 
   const eventsWithoutClip = (await listEvents()).filter(({ clip }) => clip === null);
-  expect(eventsWithoutClip.map(({ peakDb }) => peakDb)).toEqual([40, 41]);
+  expect(eventsWithoutClip.map(({ peakDb }) => peakDb)).toEqual([41, 40]);
   expect(await app.platform.fileStore.list('clips')).toHaveLength(100);
+});
+
+it('stores a retried event once', async () => {
+  await addEvent(50);
+
+  await addEvent(50);
+
+  expect(await listEvents()).toHaveLength(1);
 });
 
 it('stores a clip encrypted', async () => {

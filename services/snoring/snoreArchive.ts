@@ -20,9 +20,14 @@ interface Dependencies extends Pick<PlatformServices, 'createUuid' | 'logger'> {
   clipFiles: ClipFiles;
 }
 
+export interface NewSnoreEvent extends Omit<DetectedSnoreEvent, 'clipSamples'> {
+  clipSamples: Int16Array | null;
+}
+
 /** Stores what the detector finds, keeping clips for each night's loudest 100 events. */
 export interface SnoreArchive {
-  addEvent(session: SleepSession, detectedEvent: DetectedSnoreEvent): Promise<void>;
+  /** Safe to retry: it does nothing if the session has an event with the same start. */
+  addEvent(session: SleepSession, newEvent: NewSnoreEvent): Promise<void>;
   addPauses(session: SleepSession, detectedPauses: DetectedBreathingPause[]): Promise<void>;
   /** Deletes the audio of `events` and keeps their measurements. */
   deleteClips(events: SnoreEvent[]): Promise<void>;
@@ -60,15 +65,11 @@ export function createSnoreArchive(dependencies: Dependencies): SnoreArchive {
     }
   }
 
-  /** The event whose clip a new one would replace, or null while the night has room. */
-  async function findEvictionCandidate(sessionId: string): Promise<SnoreEvent | null> {
-    const events = await snoreRepository.listEvents(sessionId);
-    return listClipsLoudestFirst(events).at(MAX_CLIPS_PER_NIGHT - 1) ?? null;
-  }
-
   return {
     async addEvent(session, { startSec, durationSec, peakDb, clipSamples }) {
       const start = toSessionTime(session, startSec);
+      const storedEvents = await snoreRepository.listEvents(session.id);
+      if (storedEvents.some((storedEvent) => storedEvent.start === start)) return;
       const event = {
         id: createUuid(),
         sessionId: session.id,
@@ -77,13 +78,13 @@ export function createSnoreArchive(dependencies: Dependencies): SnoreArchive {
         peakDb,
         clip: null,
       };
-      const quietestEvent = await findEvictionCandidate(session.id);
-      if (quietestEvent && quietestEvent.peakDb >= peakDb) {
+      const evictionCandidate = listClipsLoudestFirst(storedEvents).at(MAX_CLIPS_PER_NIGHT - 1);
+      if (clipSamples === null || (evictionCandidate && evictionCandidate.peakDb >= peakDb)) {
         await snoreRepository.saveEvents([event]);
         return;
       }
       const isClipSaved = await saveEventWithClip(event, clipSamples);
-      if (isClipSaved && quietestEvent) await deleteClips([quietestEvent]);
+      if (isClipSaved && evictionCandidate) await deleteClips([evictionCandidate]);
     },
     addPauses: (session, detectedPauses) =>
       snoreRepository.savePauses(

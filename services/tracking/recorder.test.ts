@@ -52,3 +52,18 @@ it('stores the epochs of a failed write once the database recovers', async () =>
 
   expect(await stopAt('23:20')).toMatchObject({ inBedMinutes: 20, gapMinutes: 0 });
 });
+
+it('stores the snoring and pauses of a failed write once the database recovers', async () => {
+  await app.database.query('PRAGMA query_only = ON');
+  app.platform.conditions.setState({ roomSound: 'snoringWithPauses' });
+  await app.advanceTo('23:02');
+  app.platform.conditions.setState({ roomSound: 'noSamples' });
+  await app.advanceTo('23:05');
+  await app.database.query('PRAGMA query_only = OFF');
+
+  await stopAt('23:06');
+
+  const { snoreEvents, breathingPauses } = await app.history.findSessionDetail(sessionId);
+  expect(snoreEvents).toMatchObject([{ clip: null }]);
+  expect(breathingPauses).toHaveLength(1);
+});

@@ -1,16 +1,14 @@
 import pLimit from 'p-limit';
 
-import type { EpochRepository } from '@/database/epochRepository';
 import { createNightAnalyzer } from '@/domain/tracking/nightAnalyzer';
 import { i18n } from '@/i18n';
 import { isAlarmRinging, type AlarmStore } from '@/stores/alarmStore';
 import type { TrackingStore } from '@/stores/trackingStore';
-import type { Epoch } from '@/types/epoch';
 import type { PlatformServices } from '@/types/platform';
 import type { MotionBatch } from '@/types/platform/tracking';
 import type { SleepSession } from '@/types/sleep';
 
-import type { SnoreArchive } from '../snoring/snoreArchive';
+import { createResultWriter, type ResultWriterDependencies } from './resultWriter';
 
 type PlatformDependency =
   | 'audioOutput'
@@ -20,11 +18,10 @@ type PlatformDependency =
   | 'microphone'
   | 'motionSensor';
 
-interface Dependencies extends Pick<PlatformServices, PlatformDependency> {
+interface Dependencies
+  extends Pick<PlatformServices, PlatformDependency>, ResultWriterDependencies {
   alarmStore: AlarmStore;
   trackingStore: TrackingStore;
-  epochRepository: EpochRepository;
-  snoreArchive: SnoreArchive;
 }
 
 export interface Recording {
@@ -40,7 +37,7 @@ export interface Recorder {
 
 export function createRecorder(dependencies: Dependencies): Recorder {
   const { audioOutput, backgroundExecution, logger, microphone, motionSensor } = dependencies;
-  const { alarmStore, trackingStore, epochRepository, snoreArchive } = dependencies;
+  const { alarmStore, trackingStore } = dependencies;
 
   async function closeSensors(): Promise<void> {
     for (const resource of [microphone, motionSensor, backgroundExecution]) {
@@ -54,26 +51,18 @@ export function createRecorder(dependencies: Dependencies): Recorder {
   ): Promise<Recording> {
     const analyzer = createNightAnalyzer(session.start, dependencies.createLivePhaseClassifier());
     const enqueue = pLimit(1);
-    let unsavedEpochs: Epoch[] = [];
+    const writeResults = createResultWriter(dependencies, session);
 
     async function saveResults(): Promise<void> {
-      const { epochs, snoreEvents, breathingPauses } = analyzer.takeResults();
+      const results = analyzer.takeResults();
+      const { epochs, snoreEvents, breathingPauses } = results;
       if (epochs.length + snoreEvents.length + breathingPauses.length === 0) return;
       trackingStore.setState((state) => ({
         ...analyzer.getLiveState(),
         epochCount: state.epochCount + epochs.length,
         snoreEventCount: state.snoreEventCount + snoreEvents.length,
       }));
-      // Epochs whose write fails stay in the list and are written with the next one.
-      unsavedEpochs = [...unsavedEpochs, ...epochs];
-      try {
-        await epochRepository.save(session.id, unsavedEpochs);
-        unsavedEpochs = [];
-        await snoreArchive.addPauses(session, breathingPauses);
-        for (const event of snoreEvents) await snoreArchive.addEvent(session, event);
-      } catch (error) {
-        logger.logError(`Storing results of session "${session.id}" failed.`, error);
-      }
+      await writeResults(results);
     }
 
     async function handleMotion(batch: MotionBatch): Promise<void> {
@@ -112,7 +101,7 @@ export function createRecorder(dependencies: Dependencies): Recorder {
       async stop() {
         await closeSensors();
         analyzer.flush();
-        await enqueue(saveResults);
+        await enqueue(writeResults, analyzer.takeResults());
       },
     };
   }
