@@ -14,7 +14,6 @@ export interface HealthSyncRepository {
   listDeletedNights(endingAfter: Timestamp): Promise<TimeInterval[]>;
   /** Unlike a deletion by the user, this leaves the interval open to imports. */
   deleteSupersededSession(sessionId: string): Promise<void>;
-  deleteSegments(sessionId: string): Promise<void>;
 }
 
 export function createHealthSyncRepository(database: Database): HealthSyncRepository {
@@ -56,8 +55,5 @@ export function createHealthSyncRepository(database: Database): HealthSyncReposi
         await transaction.query('DELETE FROM sessions WHERE id = ?', [sessionId]);
         await transaction.query('DELETE FROM deletedNights WHERE sessionId = ?', [sessionId]);
       }),
-    async deleteSegments(sessionId) {
-      await database.query('DELETE FROM phaseSegments WHERE sessionId = ?', [sessionId]);
-    },
   };
 }

@@ -45,14 +45,14 @@ it('refuses a second recording session', async () => {
   );
 });
 
-it('keeps the segments when a session is saved again', async () => {
+it('replaces the segments when a session is saved again', async () => {
   const session = buildSleepSession();
   await repository.save(session, buildSegments([['light', 1]]));
 
-  await repository.save({ ...session, mood: 5 });
+  await repository.save(session, buildSegments([['deep', 1]], 30_000));
 
   expect(await repository.listSegments(session.id)).toEqual([
-    { phase: 'light', start: 0, end: 60_000 },
+    { phase: 'deep', start: 30_000, end: 90_000 },
   ]);
 });
 

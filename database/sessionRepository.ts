@@ -58,10 +58,21 @@ interface EncodedColumns {
 }
 type SessionRow = Omit<SleepSession, keyof EncodedColumns> & EncodedColumns;
 
+interface SessionEntry {
+  session: SleepSession;
+  segments: PhaseSegment[];
+}
+
 export interface SessionRepository {
-  /** Inserts or updates the session, together with the phase segments of its final scoring. */
+  /** Inserts or updates the session and replaces its phase segments. */
   save(session: SleepSession, segments?: PhaseSegment[]): Promise<void>;
+  /** Like `save`, for every entry in one transaction. */
+  saveAll(entries: SessionEntry[]): Promise<void>;
   saveCheckIn(id: string, checkIn: CheckIn): Promise<void>;
+  saveSnoreScores(
+    id: string,
+    scores: Pick<SleepSession, 'snoreMinutes' | 'qualityScore'>,
+  ): Promise<void>;
   delete(id: string): Promise<void>;
   findRecording(): Promise<SleepSession | null>;
   findEnded(id: string): Promise<EndedSession | null>;
@@ -96,16 +107,31 @@ export function createSessionRepository(database: Database): SessionRepository {
     return rows.map(decodeSession);
   }
 
+  function saveAll(entries: SessionEntry[]): Promise<void> {
+    const sessions = entries.map(({ session }) => session);
+    const segmentRows = entries.flatMap(({ session, segments }) =>
+      segments.map((segment) => ({ sessionId: session.id, ...segment })),
+    );
+    return database.runTransaction(async (transaction) => {
+      await upsertRows(transaction, SESSIONS, sessions);
+      await transaction.query(
+        'DELETE FROM phaseSegments WHERE sessionId IN (SELECT value FROM json_each(?))',
+        [JSON.stringify(sessions.map(({ id }) => id))],
+      );
+      await upsertRows(transaction, PHASE_SEGMENTS, segmentRows);
+    });
+  }
+
   return {
-    save: (session, segments = []) =>
-      database.runTransaction(async (transaction) => {
-        const segmentRows = segments.map((segment) => ({ ...segment, sessionId: session.id }));
-        await upsertRows(transaction, SESSIONS, [session]);
-        await upsertRows(transaction, PHASE_SEGMENTS, segmentRows);
-      }),
+    save: (session, segments = []) => saveAll([{ session, segments }]),
+    saveAll,
     async saveCheckIn(id, { mood, tags }) {
       const sql = 'UPDATE sessions SET mood = ?, tags = ? WHERE id = ?';
       await database.query(sql, [mood, JSON.stringify(tags), id]);
+    },
+    async saveSnoreScores(id, { snoreMinutes, qualityScore }) {
+      const sql = 'UPDATE sessions SET snoreMinutes = ?, qualityScore = ? WHERE id = ?';
+      await database.query(sql, [snoreMinutes, qualityScore, id]);
     },
     async delete(id) {
       await database.query('DELETE FROM sessions WHERE id = ?', [id]);

@@ -1,8 +1,8 @@
 import { max, min } from 'simple-statistics';
 
-import type { EndedSession, PhaseSegment } from '@/types/sleep';
 import type { LocalDate, TimeInterval, Timestamp } from '@/types/time';
 
+import type { SessionWithSegments } from '../scores/hypnogram';
 import { addDays } from '../time/localDate';
 import { MINUTE_MS, MINUTES_PER_DAY } from '../time/units';
 import { getUtcOffsetMinutes } from '../time/zonedTime';
@@ -14,11 +14,6 @@ const UNIX_EPOCH_DATE = '1970-01-01';
 /** In drawing order. `inBed` is time that the source did not divide into sleep and waking. */
 export const DIARY_STATES = ['inBed', 'asleep', 'awake'] as const;
 export type DiaryState = (typeof DIARY_STATES)[number];
-
-export interface DiarySession {
-  session: EndedSession;
-  segments: PhaseSegment[];
-}
 
 /** Minutes count from the left edge of the bar's row. */
 export interface DiaryBar {
@@ -41,7 +36,7 @@ export interface SleepDiary {
 
 type StateInterval = TimeInterval & { state: DiaryState };
 
-function listStateIntervals({ session, segments }: DiarySession): StateInterval[] {
+function listStateIntervals({ session, segments }: SessionWithSegments): StateInterval[] {
   // A hole between the segments of a tracked night is a sensor gap, which stays blank.
   const isFullyScored = session.source === 'tracked' && segments.length > 0;
   const intervals: StateInterval[] = isFullyScored
@@ -60,10 +55,10 @@ function listStateIntervals({ session, segments }: DiarySession): StateInterval[
 }
 
 /** Bars on one continuous wall-clock axis, on which row N is the Nth day of the Unix epoch. */
-function listUnwrappedBars(diarySession: DiarySession, originMinute: number): DiaryBar[] {
+function listUnwrappedBars(entry: SessionWithSegments, originMinute: number): DiaryBar[] {
   const toAxisMinute = (time: Timestamp): number =>
-    time / MINUTE_MS + getUtcOffsetMinutes(time, diarySession.session.timeZone) - originMinute;
-  return listStateIntervals(diarySession).map(({ start, end, state }) => ({
+    time / MINUTE_MS + getUtcOffsetMinutes(time, entry.session.timeZone) - originMinute;
+  return listStateIntervals(entry).map(({ start, end, state }) => ({
     state,
     startMinute: toAxisMinute(start),
     endMinute: toAxisMinute(end),
@@ -71,7 +66,10 @@ function listUnwrappedBars(diarySession: DiarySession, originMinute: number): Di
 }
 
 /** Rows end about eight hours after `usualWakeMinute`, which centers the sleep of any schedule. */
-export function buildSleepDiary(sessions: DiarySession[], usualWakeMinute: number): SleepDiary {
+export function buildSleepDiary(
+  sessions: SessionWithSegments[],
+  usualWakeMinute: number,
+): SleepDiary {
   const tickCount = Math.round((usualWakeMinute + MINUTES_AFTER_WAKING) / DIARY_TICK_MINUTES);
   const originMinute = tickCount * DIARY_TICK_MINUTES - MINUTES_PER_DAY;
   const bars = sessions

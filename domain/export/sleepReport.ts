@@ -7,8 +7,9 @@ import {
   type PauseSummary,
   type SleepSummary,
 } from './reportSummary';
-import { buildSleepDiary, type DiarySession, type SleepDiary } from './sleepDiary';
+import { buildSleepDiary, type SleepDiary } from './sleepDiary';
 import { groupSleepDays, type SleepDay } from '../analytics/sleepDays';
+import type { SessionWithSegments } from '../scores/hypnogram';
 import { toMinuteOfDay } from '../time/timeOfDay';
 
 const YEAR_MONTH_LENGTH = 'yyyy-MM'.length;
@@ -37,16 +38,16 @@ export function getUsualWakeMinute(sleep: SleepSummary | null, schedule: SleepSc
 }
 
 export function buildSleepReport(
-  diarySessions: DiarySession[],
+  entries: SessionWithSegments[],
   schedule: SleepSchedule,
 ): SleepReport {
-  const sessions = diarySessions.map(({ session }) => session);
+  const sessions = entries.map(({ session }) => session);
   const period = summarizePeriod(sessions, groupSleepDays(sessions, schedule));
   const months = new Set(sessions.map(({ sleepDate }) => sleepDate.slice(0, YEAR_MONTH_LENGTH)));
   return {
     ...period,
     schedule,
-    diary: buildSleepDiary(diarySessions, getUsualWakeMinute(period.sleep, schedule)),
+    diary: buildSleepDiary(entries, getUsualWakeMinute(period.sleep, schedule)),
     months: [...months].map((month) =>
       summarizePeriod(
         sessions.filter(({ sleepDate }) => sleepDate.startsWith(month)),

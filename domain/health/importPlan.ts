@@ -1,4 +1,4 @@
-import type { EndedSession } from '@/types/sleep';
+import type { CheckIn, EndedSession } from '@/types/sleep';
 import type { TimeInterval } from '@/types/time';
 
 import { isDuplicate, removeDuplicates } from './duplicates';
@@ -47,6 +47,14 @@ export function planImports(
     if ('segments' in night && !isStored) imports.push({ night, replacedSessions });
   }
   return imports;
+}
+
+/** The latest mood and every tag. `sessions` are oldest first. */
+export function mergeCheckIns(sessions: CheckIn[]): CheckIn {
+  return {
+    mood: sessions.findLast(({ mood }) => mood !== null)?.mood ?? null,
+    tags: [...new Set(sessions.flatMap(({ tags }) => tags))],
+  };
 }
 
 /** `identity` is that of an earlier import, if any, so that an update keeps the user's check-in. */

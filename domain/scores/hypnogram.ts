@@ -1,10 +1,15 @@
 import { EPOCH_MS, type Phase } from '@/types/epoch';
-import type { PhaseMinutes, PhaseSegment } from '@/types/sleep';
+import type { EndedSession, PhaseMinutes, PhaseSegment } from '@/types/sleep';
 import type { Timestamp } from '@/types/time';
 
 import { getDurationMinutes } from '../time/interval';
 
 const MIN_AWAKENING_MINUTES = 2;
+
+export interface SessionWithSegments {
+  session: EndedSession;
+  segments: PhaseSegment[];
+}
 
 /** Joins consecutive epochs of one phase. A gap (null) leaves a hole between segments. */
 export function buildPhaseSegments(start: Timestamp, phases: (Phase | null)[]): PhaseSegment[] {

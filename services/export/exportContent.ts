@@ -1,8 +1,9 @@
 import { groupSleepDays } from '@/domain/analytics/sleepDays';
 import { summarizeSleep } from '@/domain/export/reportSummary';
 import { buildSessionCsv } from '@/domain/export/sessionCsv';
-import { buildSleepDiary, type DiaryRow, type DiarySession } from '@/domain/export/sleepDiary';
+import { buildSleepDiary, type DiaryRow } from '@/domain/export/sleepDiary';
 import { buildSleepReport, getUsualWakeMinute } from '@/domain/export/sleepReport';
+import type { SessionWithSegments } from '@/domain/scores/hypnogram';
 import { getLocalDate } from '@/domain/time/zonedTime';
 import type { LocaleStore } from '@/stores/localeStore';
 import type { ExportRequest } from '@/types/export';
@@ -39,7 +40,7 @@ export interface ExportContent {
 export function createExportContent(dependencies: Dependencies): ExportContent {
   const { clock, history, localeStore, profile } = dependencies;
 
-  function loadSegments(sessions: EndedSession[]): Promise<DiarySession[]> {
+  function loadSegments(sessions: EndedSession[]): Promise<SessionWithSegments[]> {
     return Promise.all(
       sessions.map(async (session) => ({
         session,

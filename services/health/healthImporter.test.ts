@@ -131,6 +131,38 @@ test('merges two imports that a late sample joins, and still updates the result'
   expect(sessions).toMatchObject([{ asleepMinutes: 540 }]);
 });
 
+test('keeps the check-ins of two imports that a late sample joins', async () => {
+  const [first, second] = await importSamples([
+    buildSample('asleep', '23:10', '02:00'),
+    buildSample('asleep', '04:00', '06:50'),
+  ]);
+  await app.history.saveCheckIn(first.id, { mood: null, tags: ['noise'] });
+  await app.history.saveCheckIn(second.id, { mood: 2, tags: ['noise', 'stress'] });
+
+  expect(await importSamples([WATCH_NIGHT])).toMatchObject([
+    { mood: 2, tags: ['noise', 'stress'] },
+  ]);
+});
+
+test('keeps the phases of a night whose update cannot be written', async () => {
+  const [{ id }] = await importSamples([buildSample('light', '23:00', '03:00')]);
+  await app.database.query(
+    "CREATE TRIGGER rejectUpdate BEFORE UPDATE ON sessions BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+  );
+
+  await importSamples([buildSample('light', '23:00', '07:00')]);
+
+  expect(await app.history.listSegments(id)).toEqual([
+    { ...buildInterval('23:00', '03:00'), phase: 'light' },
+  ]);
+});
+
+test('publishes one history change for a first import', async () => {
+  await importSamples(generateWatchSamples(app.platform.clock, 90));
+
+  expect(app.history.store.getState().revision).toBe(1);
+});
+
 test('does not import a deleted night again, from any source', async () => {
   const [{ id }] = await importSamples([WATCH_NIGHT]);
 

@@ -1,10 +1,18 @@
+import { chunk } from 'simple-statistics';
+
 import type { HealthSyncRepository } from '@/database/healthSyncRepository';
-import { buildImportedSession, planImports, type NightImport } from '@/domain/health/importPlan';
+import {
+  buildImportedSession,
+  mergeCheckIns,
+  planImports,
+  type NightImport,
+} from '@/domain/health/importPlan';
 import {
   buildSourceNights,
   MAX_SOURCE_NIGHT_MS,
   type SourceNight,
 } from '@/domain/health/sourceNights';
+import type { SessionWithSegments } from '@/domain/scores/hypnogram';
 import { DAY_MS } from '@/domain/time/units';
 import { getLocalDate } from '@/domain/time/zonedTime';
 import type { HealthSettingsStore } from '@/stores/healthSettingsStore';
@@ -19,6 +27,8 @@ const FIRST_IMPORT_MS = 90 * DAY_MS;
 const LATE_SAMPLE_MS = 14 * DAY_MS;
 /** Completes the nights at the edges of the import window, in any time zone. */
 const WINDOW_MARGIN_MS = MAX_SOURCE_NIGHT_MS + DAY_MS;
+/** A batch holds the database while it is written, and then makes the screens load again. */
+const NIGHTS_PER_BATCH = 100;
 
 interface Dependencies extends Pick<PlatformServices, 'clock' | 'createUuid' | 'healthStore'> {
   healthSettingsStore: HealthSettingsStore;
@@ -62,17 +72,20 @@ export function createHealthImporter(dependencies: Dependencies): HealthImporter
     return planImports(nights, sessions, await repository.listDeletedNights(start));
   }
 
-  async function saveImport({ night, replacedSessions }: NightImport): Promise<void> {
+  function buildEntry({ night, replacedSessions }: NightImport): SessionWithSegments {
     const { segments, ...measurements } = night;
-    const identity = replacedSessions.at(0) ?? {
-      id: createUuid(),
-      timeZone: clock.getTimeZone(),
-      mood: null,
-      tags: [],
+    const identity = {
+      id: replacedSessions.at(0)?.id ?? createUuid(),
+      timeZone: replacedSessions.at(0)?.timeZone ?? clock.getTimeZone(),
+      ...mergeCheckIns(replacedSessions),
     };
-    for (const { id } of replacedSessions.slice(1)) await repository.deleteSupersededSession(id);
-    await repository.deleteSegments(identity.id);
-    await history.addSession(buildImportedSession(measurements, identity), segments);
+    return { session: buildImportedSession(measurements, identity), segments };
+  }
+
+  async function saveBatch(imports: NightImport[]): Promise<void> {
+    const supersededSessions = imports.flatMap(({ replacedSessions }) => replacedSessions.slice(1));
+    for (const { id } of supersededSessions) await repository.deleteSupersededSession(id);
+    await history.addSessions(imports.map(buildEntry));
   }
 
   return {
@@ -81,10 +94,10 @@ export function createHealthImporter(dependencies: Dependencies): HealthImporter
       const window = getImportWindow(clock.getTime());
       const nights = await readNights(window);
       let expectedRevision = history.store.getState().revision;
-      for (const nightImport of await listImports(nights, window)) {
+      for (const batch of chunk(await listImports(nights, window), NIGHTS_PER_BATCH)) {
         // Any other change to the history invalidates the plan, and has queued another sync.
         if (!shouldContinue() || history.store.getState().revision !== expectedRevision) return;
-        await saveImport(nightImport);
+        await saveBatch(batch);
         expectedRevision += 1;
       }
       if (shouldContinue()) healthSettingsStore.setState({ lastReadAt: window.end });

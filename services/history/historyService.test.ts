@@ -1,4 +1,5 @@
 import { buildSleepSession } from '@/dev/testing/builders';
+import { buildNightSeries } from '@/dev/testing/nightSeries';
 import { trackSnoringNight } from '@/dev/testing/snoringNight';
 import { launchTestApp } from '@/dev/testing/testApp';
 import { FREE_LIMITS } from '@/domain/entitlement/limits';
@@ -18,6 +19,31 @@ it("scores a night's consistency against the nights before it", async () => {
   await app.history.addSession(session, []);
 
   expect(await app.history.findSession(session.id)).toMatchObject({ consistencyScore: 80 });
+});
+
+it.each([
+  ['its own earlier version', { id: 'imported', source: 'healthStore' }],
+  ['an import that it replaces', { id: 'manual', source: 'manual' }],
+])("leaves %s out of a night's consistency", async (_, identity) => {
+  const sessions = [
+    buildSleepSession({ start: '2025-03-08T23:00Z', end: '2025-03-09T07:00Z' }),
+    buildSleepSession({ id: 'imported', source: 'healthStore', start: '2025-03-09T21:00Z' }),
+    buildSleepSession({ ...identity, start: '2025-03-09T23:00Z' }),
+  ];
+
+  for (const session of sessions) await app.history.addSession(session, []);
+
+  expect(await app.history.findSession(identity.id)).toMatchObject({ consistencyScore: 100 });
+});
+
+it('scores each night of a batch against the nights up to its date', async () => {
+  const sessions = buildNightSeries('2025-03-10', [{ bedtime: '23:40' }, { bedtime: '00:20' }]);
+
+  await app.history.addSessions(sessions.map((session) => ({ session, segments: [] })));
+
+  expect(
+    await app.history.listSessions({ firstDate: '2025-03-09', lastDate: '2025-03-10' }),
+  ).toMatchObject([{ consistencyScore: 100 }, { consistencyScore: 80 }]);
 });
 
 it('keeps the date of a night that was recorded in another time zone', async () => {

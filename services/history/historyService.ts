@@ -1,9 +1,11 @@
 import type { EpochRepository } from '@/database/epochRepository';
 import type { SessionRepository } from '@/database/sessionRepository';
 import type { SnoreRepository } from '@/database/snoreRepository';
-import { groupSleepDays, isNap, type SleepDay } from '@/domain/analytics/sleepDays';
+import { groupSleepDays, type SleepDay } from '@/domain/analytics/sleepDays';
 import { isDateLocked, type Limits } from '@/domain/entitlement/limits';
-import { computeConsistencyScore } from '@/domain/scores/consistency';
+import { isDuplicate } from '@/domain/health/duplicates';
+import { scoreSessionConsistency } from '@/domain/scores/consistency';
+import type { SessionWithSegments } from '@/domain/scores/hypnogram';
 import { computeQualityScore } from '@/domain/scores/quality';
 import { sumSnoreMinutes } from '@/domain/snoring/snoreEvents';
 import { addDays } from '@/domain/time/localDate';
@@ -63,6 +65,8 @@ export interface HistoryService {
   listSnoreEvents(range: DateRange): Promise<SnoreEvent[]>;
   /** Stores a tracked, manual or imported session, and gives it its consistency score. */
   addSession(session: EndedSession, segments: PhaseSegment[]): Promise<void>;
+  /** Like `addSession`, with one transaction and one revision. `entries` must not be empty. */
+  addSessions(entries: SessionWithSegments[]): Promise<void>;
   saveCheckIn(sessionId: string, checkIn: CheckIn): Promise<void>;
   deleteSession(id: string): Promise<void>;
   /** Also takes the event out of the night's snore minutes and quality score. */
@@ -83,15 +87,30 @@ export function createHistoryService(dependencies: Dependencies): HistoryService
   const publishChange = (): void =>
     historyStore.setState(({ revision }) => ({ revision: revision + 1 }));
 
-  async function scoreConsistency(session: EndedSession): Promise<number | null> {
-    const schedule = profile.getProfile();
-    if (session.state === 'aborted' || isNap(session, schedule)) return null;
-    const recentSessions = await sessionRepository.listLatestFinished(
-      session.sleepDate,
-      RECENT_SESSION_COUNT,
+  /** The recent days up to the last of `newSessions`, as they will be once those are stored. */
+  async function listDaysIncluding(newSessions: EndedSession[]): Promise<SleepDay[]> {
+    const dates = newSessions.map(({ sleepDate }) => sleepDate).sort();
+    const range = { firstDate: dates[0], lastDate: dates[dates.length - 1] };
+    const previousDate = addDays(range.firstDate, -1);
+    const storedSessions = [
+      ...(await sessionRepository.listLatestFinished(previousDate, RECENT_SESSION_COUNT)),
+      ...(await sessionRepository.listFinished(range)),
+    ];
+    const remainingSessions = storedSessions.filter(
+      (storedSession) => !newSessions.some((session) => isDuplicate(storedSession, session)),
     );
-    const days = groupSleepDays([...recentSessions, session], schedule);
-    return computeConsistencyScore(days.map((day) => day.bedtimeMinute));
+    return groupSleepDays([...remainingSessions, ...newSessions], profile.getProfile());
+  }
+
+  async function addSessions(entries: SessionWithSegments[]): Promise<void> {
+    const days = await listDaysIncluding(entries.map(({ session }) => session));
+    await sessionRepository.saveAll(
+      entries.map(({ session, segments }) => {
+        const consistencyScore = scoreSessionConsistency(session, days, profile.getProfile());
+        return { session: { ...session, consistencyScore }, segments };
+      }),
+    );
+    publishChange();
   }
 
   async function findLatestSleepDay(lastDate: LocalDate): Promise<SleepDay | null> {
@@ -128,11 +147,8 @@ export function createHistoryService(dependencies: Dependencies): HistoryService
       groupSleepDays(await sessionRepository.listFinished(range), profile.getProfile()),
     listSegments: sessionRepository.listSegments,
     listSnoreEvents: snoreRepository.listEventsInRange,
-    async addSession(session, segments) {
-      const consistencyScore = await scoreConsistency(session);
-      await sessionRepository.save({ ...session, consistencyScore }, segments);
-      publishChange();
-    },
+    addSession: (session, segments) => addSessions([{ session, segments }]),
+    addSessions,
     async saveCheckIn(sessionId, checkIn) {
       await sessionRepository.saveCheckIn(sessionId, checkIn);
       publishChange();
@@ -149,7 +165,7 @@ export function createHistoryService(dependencies: Dependencies): HistoryService
       const session = await sessionRepository.findEnded(event.sessionId);
       if (session) {
         const qualityScore = computeQualityScore({ ...session, snoreMinutes });
-        await sessionRepository.save({ ...session, snoreMinutes, qualityScore });
+        await sessionRepository.saveSnoreScores(session.id, { snoreMinutes, qualityScore });
       }
       publishChange();
     },
