@@ -44,7 +44,12 @@ export function buildTrack(id: string, overrides: Partial<Track> = {}): Track {
 
 const WORDLESS = { language: 'zxx', transcriptUrl: null, credits: {} };
 const SOUND = { ...WORDLESS, kind: 'sound', durationSec: null, coverUrl: null } as const;
-const PIECE = { ...WORDLESS, kind: 'music', series: 'Nocturnes' } as const;
+const PIECE = {
+  ...WORDLESS,
+  kind: 'music',
+  series: 'Nocturnes',
+  localizedSeries: { de: 'Nachtstücke' },
+} as const;
 
 const TRACKS = [
   buildTrack('story'),
