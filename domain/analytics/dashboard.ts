@@ -1,10 +1,7 @@
-import { mean } from 'simple-statistics';
-
 import type { EndedSession, PhaseMinutes, SnoreEvent } from '@/types/sleep';
 
 import {
-  aggregatePhaseMinutes,
-  getPhaseMinutes,
+  averagePhaseMinutes,
   splitByWeekend,
   summarizeNights,
   type NightSummary,
@@ -12,7 +9,7 @@ import {
 } from './nightStatistics';
 import type { SleepDay } from './sleepDays';
 import { computeSnoringByHour, type HourlySnoring } from './snoringByHour';
-import { computePausesPerHour } from '../snoring/apneaRisk';
+import { listAssessedSessions } from '../snoring/apneaRisk';
 
 export interface Dashboard {
   summary: NightSummary;
@@ -26,10 +23,9 @@ export function buildDashboard(days: SleepDay[], snoreEvents: SnoreEvent[]): Das
   const nights = days.filter((day) => day.isComplete);
   const summary = summarizeNights(nights);
   if (summary === null) return null;
-  const phaseMinutes = nights.flatMap((night) => getPhaseMinutes(night) ?? []);
   return {
     summary,
-    averagePhaseMinutes: aggregatePhaseMinutes(phaseMinutes, mean),
+    averagePhaseMinutes: averagePhaseMinutes(nights),
     weekSplit: splitByWeekend(nights),
     snoringByHour: computeSnoringByHour(nights, snoreEvents),
   };
@@ -37,8 +33,5 @@ export function buildDashboard(days: SleepDay[], snoreEvents: SnoreEvent[]): Das
 
 /** The date's session with the most pauses per hour, among those with an assessed apnea risk. */
 export function findHighestRiskSession({ sessions }: SleepDay): EndedSession | null {
-  const [session = null] = sessions
-    .filter(({ apneaRisk }) => apneaRisk !== 'insufficient')
-    .sort((a, b) => computePausesPerHour(b) - computePausesPerHour(a));
-  return session;
+  return listAssessedSessions(sessions).at(0) ?? null;
 }

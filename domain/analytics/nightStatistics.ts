@@ -47,7 +47,12 @@ export function getPhaseMinutes({ sessions }: SleepDay): PhaseMinutes | null {
   return aggregatePhaseMinutes(measurements, sum);
 }
 
-export function aggregatePhaseMinutes(
+export function averagePhaseMinutes(nights: SleepDay[]): PhaseMinutes | null {
+  const measurements = nights.flatMap((night) => getPhaseMinutes(night) ?? []);
+  return aggregatePhaseMinutes(measurements, mean);
+}
+
+function aggregatePhaseMinutes(
   measurements: PhaseMinutes[],
   aggregate: (values: number[]) => number,
 ): PhaseMinutes | null {

@@ -4,15 +4,14 @@ import type { ApneaRisk, EndedSession, PhaseMinutes } from '@/types/sleep';
 import type { LocalDate } from '@/types/time';
 
 import {
-  aggregatePhaseMinutes,
   averageMeasurements,
-  getPhaseMinutes,
+  averagePhaseMinutes,
   getSnoreMinutes,
   summarizeNights,
   type NightSummary,
 } from '../analytics/nightStatistics';
 import type { SleepDay } from '../analytics/sleepDays';
-import { computePausesPerHour } from '../snoring/apneaRisk';
+import { computePausesPerHour, listAssessedSessions } from '../snoring/apneaRisk';
 
 /** Averages over complete nights. Each is null when no night measured it. */
 export interface SleepSummary extends NightSummary {
@@ -48,17 +47,12 @@ export function summarizeSleep(days: SleepDay[]): SleepSummary | null {
     sleepLatencyMinutes: averageField('sleepLatencyMinutes'),
     awakeningCount: averageField('awakeningCount'),
     snoreMinutes: averageMeasurements(nights.map(getSnoreMinutes)),
-    phaseMinutes: aggregatePhaseMinutes(
-      nights.flatMap((night) => getPhaseMinutes(night) ?? []),
-      mean,
-    ),
+    phaseMinutes: averagePhaseMinutes(nights),
   };
 }
 
 export function summarizePauses(sessions: EndedSession[]): PauseSummary | null {
-  const assessedSessions = sessions
-    .filter((session) => session.apneaRisk !== 'insufficient')
-    .sort((a, b) => computePausesPerHour(b) - computePausesPerHour(a));
+  const assessedSessions = listAssessedSessions(sessions);
   if (assessedSessions.length === 0) return null;
 
   // A split night counts once, at the level of its highest rate.

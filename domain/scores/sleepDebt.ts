@@ -2,8 +2,9 @@ import { sum } from 'simple-statistics';
 
 import type { LocalDate } from '@/types/time';
 
+import { selectCompleteNights } from '../analytics/nightStatistics';
 import type { SleepDay } from '../analytics/sleepDays';
-import { getTrailingRange, isDateInRange } from '../time/localDate';
+import { getTrailingRange } from '../time/localDate';
 
 export const DEBT_DAY_COUNT = 14;
 export const BASELINE_NIGHT_COUNT = 3;
@@ -15,7 +16,7 @@ export function computeSleepDebtMinutes(
   date: LocalDate,
 ): number | null {
   const range = getTrailingRange(date, DEBT_DAY_COUNT);
-  const nights = days.filter((day) => day.isComplete && isDateInRange(day.date, range));
+  const nights = selectCompleteNights(days, range);
   if (nights.length < BASELINE_NIGHT_COUNT) return null;
   return Math.max(0, sum(nights.map((night) => goalHours * 60 - night.asleepMinutes)));
 }

@@ -24,3 +24,10 @@ export function explainInsufficientRisk(session: EndedSession): InsufficientReas
   if (!session.isSnoreDetectionOn) return 'microphoneOff';
   return getDurationMinutes(session) < MIN_USABLE_AUDIO_MINUTES ? 'shortNight' : 'unusableAudio';
 }
+
+/** The sessions that have a risk level, most pauses per hour first. */
+export function listAssessedSessions(sessions: EndedSession[]): EndedSession[] {
+  return sessions
+    .filter(({ apneaRisk }) => apneaRisk !== 'insufficient')
+    .sort((a, b) => computePausesPerHour(b) - computePausesPerHour(a));
+}
