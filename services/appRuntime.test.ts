@@ -1,10 +1,6 @@
-import {
-  buyYearlyPlan,
-  flushPromises,
-  launchSignedInApp,
-  PREMIUM_ENTITLEMENT,
-} from '@/dev/testing/accountServer';
-import { trackSnoringNight } from '@/dev/testing/snoringNight';
+import { buyYearlyPlan, launchSignedInApp, PREMIUM_ENTITLEMENT } from '@/dev/testing/accountServer';
+import { flushPromises } from '@/dev/testing/flushPromises';
+import { addSnoringNight } from '@/dev/testing/snoringNight';
 import { createTestPhone } from '@/dev/testing/testPhone';
 import { i18n } from '@/i18n';
 import { FILE_DIRECTORIES } from '@/types/platform/storage';
@@ -20,12 +16,12 @@ async function startRuntime(platform) {
   return runtime;
 }
 
-/** A phone with a trial, a file in every directory and a session in progress. */
-async function startPopulatedRuntime({ hasSnoringNight = false } = {}) {
+/** A phone with a trial, a clip, a file in every directory and a session in progress. */
+async function startPopulatedRuntime() {
   const { app, server } = await launchSignedInApp();
   const { platform } = app;
   await buyYearlyPlan(app);
-  if (hasSnoringNight) await trackSnoringNight(app);
+  await addSnoringNight(app);
   await app.dispose();
 
   const runtime = await startRuntime(platform);
@@ -86,7 +82,7 @@ test("a failed start leaves the interface in the phone's language", async () => 
 
 describe('deleteAllData', () => {
   test('leaves no row, file, key, preference, alarm, notification or playback', async () => {
-    const { platform, runtime } = await startPopulatedRuntime({ hasSnoringNight: true });
+    const { platform, runtime } = await startPopulatedRuntime();
     platform.conditions.setState({ isOnline: false });
 
     await runtime.deleteAllData();

@@ -4,7 +4,7 @@ import type { Microphone } from '@/types/platform/tracking';
 import type { StoreApi } from 'zustand';
 
 import type { PhoneConditions } from './phoneConditions';
-import { createAudioSimulator } from '../signals/audioSimulator';
+import { createAudioSimulator, type AudioSimulator } from '../signals/audioSimulator';
 
 const ZERO_SAMPLES = new Int16Array(AUDIO_SAMPLE_RATE_HZ);
 
@@ -19,11 +19,13 @@ export function createFakeMicrophone(
   let unsubscribe: Unsubscribe | null = null;
   return {
     async start(listener) {
-      const simulator = createAudioSimulator(1);
+      let simulator: AudioSimulator | undefined;
       unsubscribe = clock.subscribeToTicks(() => {
         const { roomSound } = conditions.getState();
         if (roomSound === 'noSamples') return;
-        listener(roomSound === 'zeros' ? ZERO_SAMPLES : simulator.generateSecond(roomSound));
+        if (roomSound === 'zeros') return listener(ZERO_SAMPLES);
+        simulator ??= createAudioSimulator(1);
+        listener(simulator.generateSecond(roomSound));
       });
     },
     async stop() {

@@ -1,6 +1,7 @@
 import type { components } from '@/types/api.generated';
 import type { Entitlement } from '@/types/entitlement';
 
+import { flushPromises } from './flushPromises';
 import { launchTestApp, type TestApp } from './testApp';
 
 type ErrorCode = components['schemas']['ErrorCode'];
@@ -64,11 +65,6 @@ export function createAccountServer(): AccountServer {
     },
   };
   return server;
-}
-
-/** Resolves after the work that an event started in the background, none of which uses timers. */
-export function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
 }
 
 export async function launchSignedInApp(

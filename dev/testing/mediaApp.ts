@@ -2,6 +2,7 @@ import { SECOND_MS } from '@/domain/time/units';
 import type { MixRequest } from '@/types/playback';
 import type { StoreApi } from 'zustand';
 
+import { flushPromises } from './flushPromises';
 import { createMediaServer, type MediaServer } from './mediaServer';
 import { launchTestApp, type TestApp } from './testApp';
 
@@ -26,7 +27,7 @@ export async function launchMediaApp(server = createMediaServer()): Promise<Medi
     ...app,
     server,
     async advanceSec(durationSec) {
-      await new Promise((resolve) => setTimeout(resolve));
+      await flushPromises();
       await app.platform.clock.advance(durationSec * SECOND_MS);
     },
     listAudibleVolumes: () =>

@@ -19,6 +19,8 @@ export function createMemoryDatabaseFile(): DatabaseFile {
     async open() {
       const sqlite = await initSqlJs();
       const database = (storedDatabase ??= new sqlite.Database());
+      // By default, sql.js emulates a journal file and file locks for every commit.
+      database.exec('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
       return {
         executeScript: async (sql) => void database.exec(sql),
         query: async (sql, parameters = []) => queryRows(database, sql, parameters),

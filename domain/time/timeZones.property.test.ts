@@ -28,9 +28,10 @@ const ZONE_DATES = [
   ['Asia/Kathmandu', '2024-02-29'],
   ['Pacific/Kiritimati', '2025-01-01'],
 ];
-const zoneDateArbitrary = fc
-  .tuple(fc.constantFrom(...ZONE_DATES), fc.integer({ min: -1, max: 1 }))
-  .map(([[timeZone, date], dayOffset]) => ({ timeZone, date: addDays(date, dayOffset) }));
+const DATES_AROUND_CHANGES = ZONE_DATES.flatMap(([timeZone, date]) =>
+  [-1, 0, 1].map((dayOffset) => ({ timeZone, date: addDays(date, dayOffset) })),
+);
+const zoneDateArbitrary = fc.constantFrom(...DATES_AROUND_CHANGES);
 const minuteArbitrary = fc.integer({ min: 0, max: 1439 });
 
 it('agrees with Intl on the local date and time of an instant', () => {
@@ -127,22 +128,20 @@ it('moves bedtime at most 30 minutes and adds at most 60, for any schedule', () 
   );
 });
 
-it('reminds once on each date at the same local time', () => {
-  fc.assert(
-    fc.property(zoneDateArbitrary, ({ timeZone, date }) => {
-      const firstDate = addDays(date, -6);
-      const times = listReminderTimes(23 * 60, toTimestamp(firstDate, '12:00', timeZone), timeZone);
+it.each(DATES_AROUND_CHANGES)(
+  'reminds daily at 22:30 around $date in $timeZone',
+  ({ timeZone, date }) => {
+    const firstDate = addDays(date, -6);
+    const times = listReminderTimes(23 * 60, toTimestamp(firstDate, '12:00', timeZone), timeZone);
 
-      expect(times.map((time) => getLocalDate(time, timeZone))).toEqual(
-        listDates({ firstDate, lastDate: addDays(firstDate, 13) }),
-      );
-      expect(new Set(times.map((time) => getMinuteOfDay(time, timeZone)))).toEqual(
-        new Set([22.5 * 60]),
-      );
-    }),
-    SETTINGS,
-  );
-});
+    expect(times.map((time) => getLocalDate(time, timeZone))).toEqual(
+      listDates({ firstDate, lastDate: addDays(firstDate, 13) }),
+    );
+    expect(new Set(times.map((time) => getMinuteOfDay(time, timeZone)))).toEqual(
+      new Set([22.5 * 60]),
+    );
+  },
+);
 
 it('preserves total snore minutes when splitting by hour', () => {
   const durationArbitrary = fc.integer({ min: 1, max: 200 });

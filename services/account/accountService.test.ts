@@ -1,9 +1,5 @@
-import {
-  flushPromises,
-  isPremium,
-  launchSignedInApp,
-  PREMIUM_ENTITLEMENT,
-} from '@/dev/testing/accountServer';
+import { isPremium, launchSignedInApp, PREMIUM_ENTITLEMENT } from '@/dev/testing/accountServer';
+import { flushPromises } from '@/dev/testing/flushPromises';
 
 let app;
 let server;

@@ -1,9 +1,5 @@
-import {
-  buyYearlyPlan,
-  flushPromises,
-  isPremium,
-  launchSignedInApp,
-} from '@/dev/testing/accountServer';
+import { buyYearlyPlan, isPremium, launchSignedInApp } from '@/dev/testing/accountServer';
+import { flushPromises } from '@/dev/testing/flushPromises';
 
 const RENEWED_EXPIRY = '2026-03-10T23:00:00.000Z';
 

@@ -1,4 +1,5 @@
-import { buyYearlyPlan, flushPromises, launchSignedInApp } from '@/dev/testing/accountServer';
+import { buyYearlyPlan, launchSignedInApp } from '@/dev/testing/accountServer';
+import { flushPromises } from '@/dev/testing/flushPromises';
 
 let app;
 

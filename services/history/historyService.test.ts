@@ -1,6 +1,6 @@
 import { buildSleepSession } from '@/dev/testing/builders';
 import { buildNightSeries } from '@/dev/testing/nightSeries';
-import { trackSnoringNight } from '@/dev/testing/snoringNight';
+import { addSnoringNight } from '@/dev/testing/snoringNight';
 import { launchTestApp } from '@/dev/testing/testApp';
 import { FREE_LIMITS } from '@/domain/entitlement/limits';
 
@@ -62,7 +62,7 @@ it('keeps the date of a night that was recorded in another time zone', async () 
 });
 
 it("deletes a session's clip files with it", async () => {
-  const { session } = await trackSnoringNight(app);
+  const { session } = await addSnoringNight(app);
 
   await app.history.deleteSession(session.id);
 
@@ -70,15 +70,23 @@ it("deletes a session's clip files with it", async () => {
 });
 
 it("takes a deleted snore event out of the night's snore minutes", async () => {
-  const { session, snoreEvents } = await trackSnoringNight(app);
+  const { session, snoreEvents } = await addSnoringNight(app);
 
   await app.history.deleteSnoreEvent(snoreEvents[0]);
 
   expect(await app.history.findSession(session.id)).toMatchObject({ snoreMinutes: 0 });
 });
 
+it("keeps the night's phases when a snore event is deleted", async () => {
+  const { session, snoreEvents } = await addSnoringNight(app);
+
+  await app.history.deleteSnoreEvent(snoreEvents[0]);
+
+  expect(await app.history.listSegments(session.id)).toMatchObject([{ phase: 'light' }]);
+});
+
 it('keeps the events when old clips are deleted', async () => {
-  const { session } = await trackSnoringNight(app);
+  const { session } = await addSnoringNight(app);
 
   await app.history.deleteClipsBefore(session.end);
 

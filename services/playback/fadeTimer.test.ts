@@ -6,7 +6,7 @@ async function playMixFor15Minutes() {
   return app;
 }
 
-test('acceptance 8: fades linearly through the final minute and stops at 15:00', async () => {
+test('fades linearly through the final minute and stops at 15:00', async () => {
   const app = await playMixFor15Minutes();
 
   await app.advanceTo('22:14');

@@ -1,11 +1,11 @@
-import { trackSnoringNight } from '@/dev/testing/snoringNight';
+import { addSnoringNight } from '@/dev/testing/snoringNight';
 import { launchTestApp } from '@/dev/testing/testApp';
 
 let app;
 let playback;
 beforeEach(async () => {
   app = await launchTestApp();
-  const [{ clip }] = (await trackSnoringNight(app)).snoreEvents;
+  const [{ clip }] = (await addSnoringNight(app)).snoreEvents;
   const playbackStart = new Promise((resolve) => app.previewPlayer.store.subscribe(resolve));
   playback = app.clipPlayer.playClip(clip);
   await playbackStart;

@@ -1,9 +1,8 @@
-import { createSnoreRepository } from '@/database/snoreRepository';
 import { buildSleepSession } from '@/dev/testing/builders';
+import { CLIP_SAMPLES, createTestSnoreArchive } from '@/dev/testing/snoringNight';
 import { launchTestApp } from '@/dev/testing/testApp';
 
 import { createClipFiles } from './clipFiles';
-import { createSnoreArchive } from './snoreArchive';
 
 const SESSION = buildSleepSession();
 
@@ -12,20 +11,11 @@ let archive;
 beforeEach(async () => {
   app = await launchTestApp();
   await app.history.addSession(SESSION, []);
-  archive = createSnoreArchive({
-    ...app.platform,
-    snoreRepository: createSnoreRepository(app.database),
-    clipFiles: createClipFiles(app.platform),
-  });
+  archive = createTestSnoreArchive(app);
 });
 
 const addEvent = (peakDb, startSec = 0) =>
-  archive.addEvent(SESSION, {
-    startSec,
-    durationSec: 20,
-    peakDb,
-    clipSamples: new Int16Array(160).fill(100),
-  });
+  archive.addEvent(SESSION, { startSec, durationSec: 20, peakDb, clipSamples: CLIP_SAMPLES });
 const listEvents = async () => (await app.history.findSessionDetail(SESSION.id)).snoreEvents;
 
 it('keeps clips for the loudest 100 events only', async () => {

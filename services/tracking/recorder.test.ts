@@ -13,6 +13,17 @@ async function stopAt(time) {
   return app.history.findSession(sessionId);
 }
 
+it('stores a minute of snoring as one event with a clip of 15 s', async () => {
+  app.platform.conditions.setState({ roomSound: 'snoring' });
+
+  await stopAt('23:01');
+
+  expect(await app.history.findSessionDetail(sessionId)).toMatchObject({
+    session: { snoreMinutes: expect.closeTo(1, 0) },
+    snoreEvents: [{ clip: { durationSec: 15 } }],
+  });
+});
+
 it('rates zero samples from 23:01 as insufficient, with no pauses', async () => {
   app.platform.conditions.setState({ roomSound: 'snoring' });
   await app.advanceTo('23:01');
@@ -45,6 +56,7 @@ it('dates snoring correctly after a call has interrupted the microphone', async 
 });
 
 it('stores the epochs of a failed write once the database recovers', async () => {
+  app.platform.conditions.setState({ roomSound: 'noSamples' });
   await app.database.query('PRAGMA query_only = ON');
   await app.advanceTo('23:05');
 

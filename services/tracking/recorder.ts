@@ -62,14 +62,14 @@ export function createRecorder(dependencies: Dependencies): Recorder {
         epochCount: state.epochCount + epochs.length,
         snoreEventCount: state.snoreEventCount + snoreEvents.length,
       }));
-      await writeResults(results);
+      await enqueue(writeResults, results);
     }
 
     async function handleMotion(batch: MotionBatch): Promise<void> {
       // The alarm's own vibration is not the sleeper's movement.
       const isVibrating = isAlarmRinging(alarmStore.getState());
       analyzer.addMotion(isVibrating ? { ...batch, magnitudesMg: [] } : batch);
-      await enqueue(saveResults);
+      await saveResults();
       await onTick();
     }
 

@@ -1,5 +1,5 @@
 import { launchTestApp } from '@/dev/testing/testApp';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time/units';
+import { MINUTE_MS } from '@/domain/time/units';
 
 const NO_ALARM = { isAlarmOn: false };
 
@@ -85,7 +85,8 @@ it('stops a forgotten session after 16 hours and says so', async () => {
   const app = await launchTestApp();
   await app.startNight(NO_ALARM);
 
-  await app.platform.clock.advance(17 * HOUR_MS);
+  await app.platform.clock.jumpTo(Date.parse('2025-03-11T14:59Z'));
+  await app.advanceTo('15:05');
 
   expect(await app.notices.listNotices()).toMatchObject([
     { type: 'stoppedAutomatically', session: { end: Date.parse('2025-03-11T15:00Z') } },
@@ -107,10 +108,10 @@ it('tracks motion when the microphone cannot start', async () => {
   jest.spyOn(app.platform.microphone, 'start').mockRejectedValue(new Error('in a call'));
   const sessionId = await app.startNight({ isSnoreRecordingOn: true });
 
-  await app.advanceTo('00:00');
+  await app.advanceTo('23:20');
 
   expect((await stopAndLoad(app, sessionId)).session).toMatchObject({
-    inBedMinutes: 60,
+    inBedMinutes: 20,
     snoreMinutes: null,
   });
 });
