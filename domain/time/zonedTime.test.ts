@@ -9,6 +9,10 @@ describe('findNextOccurrence', () => {
     expect(findNextInBerlin('08:30', '2023-03-26T01:30+01:00')).toBe('2023-03-26T06:30:00.000Z');
   });
 
+  it('follows the clock changes of the year 2055', () => {
+    expect(findNextInBerlin('07:00', '2055-03-27T23:00+01:00')).toBe('2055-03-28T05:00:00.000Z');
+  });
+
   it('is tomorrow when the time has just been reached', () => {
     expect(findNextInBerlin('07:00', '2025-01-10T07:00+01:00')).toBe('2025-01-11T06:00:00.000Z');
   });

@@ -1,6 +1,7 @@
 // js-joda carries its own time zone rules; Hermes's Intl lacks some zones and offset formats.
 import { Instant, LocalDateTime, ZoneId, type ZonedDateTime } from '@js-joda/core';
-import '@js-joda/timezone';
+// The full build unpacks every zone's rules up to the year 2499 at launch: 0.7 s on Hermes.
+import '@js-joda/timezone/dist/js-joda-timezone-60-year-range';
 
 import type { LocalDate, TimeOfDay, Timestamp } from '@/types/time';
 
