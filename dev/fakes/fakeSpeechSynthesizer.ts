@@ -1,5 +1,5 @@
 import type { DeviceVoice, SpeechSynthesizer } from '@/types/platform/audio';
-import { WaveFile } from 'wavefile';
+import { encodeWav } from '@/utils/wav';
 import type { StoreApi } from 'zustand';
 
 import type { FakeContext } from './fakeContext';
@@ -8,9 +8,7 @@ const SAMPLE_RATE_HZ = 4000;
 const CHARACTERS_PER_SEC = 15;
 const RENDER_MS_PER_SENTENCE = 10;
 const HUM_HZ = 180;
-const HUM_AMPLITUDE = 8;
-/** The zero level of unsigned 8-bit samples. */
-const SILENCE = 128;
+const HUM_AMPLITUDE = 2000;
 
 interface VoiceState {
   /** Null is a phone with no offline voice. */
@@ -23,16 +21,14 @@ type Timings = Awaited<ReturnType<SpeechSynthesizer['renderToFile']>>;
 export type FakeSpeechSynthesizer = SpeechSynthesizer & { state: StoreApi<VoiceState> };
 
 function renderHum(timings: Timings, durationSec: number): Uint8Array {
-  const samples = new Uint8Array(Math.ceil(durationSec * SAMPLE_RATE_HZ)).fill(SILENCE);
+  const samples = new Int16Array(Math.ceil(durationSec * SAMPLE_RATE_HZ));
   for (const { startSec, endSec } of timings) {
     const endIndex = endSec * SAMPLE_RATE_HZ;
     for (let index = Math.ceil(startSec * SAMPLE_RATE_HZ); index < endIndex; index++) {
-      samples[index] += HUM_AMPLITUDE * Math.sin((2 * Math.PI * HUM_HZ * index) / SAMPLE_RATE_HZ);
+      samples[index] = HUM_AMPLITUDE * Math.sin((2 * Math.PI * HUM_HZ * index) / SAMPLE_RATE_HZ);
     }
   }
-  const file = new WaveFile();
-  file.fromScratch(1, SAMPLE_RATE_HZ, '8', samples);
-  return file.toBuffer();
+  return encodeWav(samples, SAMPLE_RATE_HZ);
 }
 
 /** Its voice hums for as long as each sentence would take to say. */

@@ -1,6 +1,5 @@
-import { WaveFile } from 'wavefile';
-
 import { AUDIO_SAMPLE_RATE_HZ } from '@/types/epoch';
+import { encodeWav } from '@/utils/wav';
 
 const WAVEFORM_BAR_COUNT = 28;
 const PLAYBACK_PEAK_AMPLITUDE = 20_000;
@@ -8,7 +7,8 @@ const PLAYBACK_PEAK_AMPLITUDE = 20_000;
 function findPeakAmplitude(samples: Int16Array): number {
   let peakAmplitude = 1;
   for (let index = 0; index < samples.length; index++) {
-    peakAmplitude = Math.max(peakAmplitude, Math.abs(samples[index]));
+    const amplitude = Math.abs(samples[index]);
+    if (amplitude > peakAmplitude) peakAmplitude = amplitude;
   }
   return peakAmplitude;
 }
@@ -26,8 +26,7 @@ export function computeWaveform(samples: Int16Array): number[] {
 /** Normalizes the level, because a snore across a room is too quiet for a phone's speaker. */
 export function encodeClip(samples: Int16Array): Uint8Array {
   const gain = PLAYBACK_PEAK_AMPLITUDE / findPeakAmplitude(samples);
-  const normalizedSamples = samples.map((sample) => sample * gain);
-  const file = new WaveFile();
-  file.fromScratch(1, AUDIO_SAMPLE_RATE_HZ, '16', normalizedSamples);
-  return file.toBuffer();
+  const normalizedSamples = samples.slice();
+  for (let index = 0; index < samples.length; index++) normalizedSamples[index] *= gain;
+  return encodeWav(normalizedSamples, AUDIO_SAMPLE_RATE_HZ);
 }
