@@ -15,10 +15,12 @@ export function listFollowingPieces(
   timer: TimerSetting,
 ): CatalogTrack[] {
   if (track.kind !== 'music' || isSilentAfter(track, timer)) return [];
+  // The catalog's copy has the collection's name in the current language.
+  const collectionName = (catalogTracks.find(({ id }) => id === track.id) ?? track).series;
   const pieces = sortByPosition(
     catalogTracks.filter(
       ({ kind, category, series }) =>
-        kind === 'music' && category === track.category && series === track.series,
+        kind === 'music' && category === track.category && series === collectionName,
     ),
   );
   const nextIndex = pieces.findIndex(({ id }) => id === track.id) + 1;

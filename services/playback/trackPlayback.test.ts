@@ -137,6 +137,15 @@ test('music continues with the next playable piece of its collection', async () 
   expect(getPlayerPositionSec(app)).toBe(5);
 });
 
+test('a collection continues after a change of language', async () => {
+  const app = await playTrack('piece-1');
+
+  await app.locale.applyLanguage('de');
+  await app.advanceSec(1201);
+
+  expect(getActiveTrack(app).track.id).toBe('piece-3');
+});
+
 test('the next piece reuses the player, and a repeated end event does not skip it', async () => {
   const app = await playTrack('piece-1');
   const [player] = app.platform.audioOutput.players;
