@@ -15,7 +15,8 @@ const LAYERS = [
 ];
 const toPaths = (directories) => directories.map((directory) => `./${directory}`);
 const LAYER_PATHS = toPaths(LAYERS.flat());
-const NATIVE_PATHS = toPaths(['platform', 'modules', 'widgets']);
+const NATIVE_DIRECTORIES = ['platform', 'modules', 'widgets'];
+const NATIVE_PATHS = toPaths(NATIVE_DIRECTORIES);
 const TEST_FILES = ['**/*.test.ts', 'e2e/**'];
 
 const layerZones = LAYERS.slice(1).map((directories, index) => ({
@@ -82,6 +83,17 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...layerZones, ...entryPointZones] },
+      ],
+    },
+  },
+  {
+    files: [`{${[...LAYERS.flat(), ...NATIVE_DIRECTORIES]}}/**/*.{ts,tsx}`],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        { property: 'groupBy', message: 'Hermes lacks it.' },
       ],
     },
   },

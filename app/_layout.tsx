@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FailureScreen } from '@/components/app/FailureScreen';
 import { RootNavigator } from '@/components/app/RootNavigator';
 import { StartupGate } from '@/components/app/StartupGate';
-import { ToastHost } from '@/components/app/ToastHost';
+import { ToastHost } from '@/components/ui/ToastHost';
 import { i18n } from '@/i18n';
 import { colors } from '@/theme';
 

@@ -11,7 +11,7 @@ import { createServices, type Services } from './createServices';
 export type RuntimeState =
   { status: 'starting' } | { status: 'ready'; services: Services } | { status: 'failed' };
 
-/** Owns the services' lifetime. It runs without any screen, as when a notification starts the app. */
+/** Owns the services' lifetime, which does not depend on any screen. */
 export interface AppRuntime {
   store: StoreApi<RuntimeState>;
   start(): Promise<void>;

@@ -31,3 +31,12 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Text that is already large grows less with the system font scale, so that it keeps fitting. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  clock: 1,
+  display: 1.1,
+  titleLarge: 1.2,
+  title: 1.3,
+  label: 1.2,
+};

@@ -9,7 +9,8 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: colors.background },
 };
 const FULL_SCREEN_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
-const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const;
+// Not `presentation: 'fullScreenModal'`: iOS shows any route pushed above one as a page sheet.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 const PUSHED_ROUTES = [
   'session/[id]/index',

@@ -5,7 +5,7 @@ import { EnvironmentContext, type Environment } from '@/hooks/useEnvironment';
 
 const routeContext = require.context('../../app');
 
-/** Starts the services at once, so that they also run when the system launches the app with no UI. */
+/** Starts the services at once, before React renders. */
 export function createRootComponent(environment: Environment): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   void environment.runtime.start();

@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +17,7 @@ import { colors, layout, radii, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 
 interface BottomSheetProps {
   title: string;
@@ -54,6 +63,8 @@ export function BottomSheet({ title, children, onClose }: BottomSheetProps): Rea
             </ScrollView>
           </View>
         </KeyboardAvoidingView>
+        {/* An Android modal is a window of its own, above the root's toasts. */}
+        {Platform.OS === 'android' && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,16 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, typography, type ColorName, type TextVariant } from '@/theme';
-
-/** Text that is already large grows less with the system font scale, so that it keeps fitting. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  clock: 1,
-  display: 1.1,
-  titleLarge: 1.2,
-  title: 1.3,
-  label: 1.2,
-};
+import { colors, MAX_FONT_SCALES, typography, type ColorName, type TextVariant } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -35,6 +26,8 @@ export function Text({
         typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },
         isTabular && { fontVariant: ['tabular-nums'] },
+        // With a fixed line height, iOS shrinks such text far more than it must.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
       {...props}
