@@ -32,6 +32,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     contextOptions: { reducedMotion: 'reduce' },
+    // A new context opens a browser window and compiles the app again, which outlasts most tests.
+    reuseContext: true,
     launchOptions: {
       executablePath: findChromium(),
       args: [

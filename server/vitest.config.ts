@@ -3,6 +3,12 @@ import { defineConfig } from 'vitest/config';
 const TIMEOUT_MS = 60_000;
 
 export default defineConfig({
-  // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
-  test: { maxWorkers: 2, testTimeout: TIMEOUT_MS, hookTimeout: TIMEOUT_MS },
+  test: {
+    // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 2,
+    // No test mocks a module, so the files of a worker can share their imports.
+    isolate: false,
+    testTimeout: TIMEOUT_MS,
+    hookTimeout: TIMEOUT_MS,
+  },
 });

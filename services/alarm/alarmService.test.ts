@@ -3,7 +3,7 @@ import { HOUR_MS, SECOND_MS } from '@/domain/time/units';
 import { isAlarmRinging } from '@/stores/alarmStore';
 
 /** Starts a night with the default alarm: 07:00, with a 30-minute window. */
-async function startNightIn(forcedPhase, { time = '2025-03-11T05:00Z', ...setup } = {}) {
+async function startNightIn(forcedPhase, { time = '2025-03-11T06:00Z', ...setup } = {}) {
   const app = await launchTestApp({ time });
   app.platform.conditions.setState({ forcedPhase });
   await app.startNight(setup);
@@ -197,7 +197,7 @@ describe('Snooze', () => {
 describe('after the process is killed', () => {
   it('still rings at 07:00', async () => {
     const app = await startNightIn('deep');
-    await app.platform.clock.advance(HOUR_MS + 10 * SECOND_MS);
+    await app.platform.clock.advance(610 * SECOND_MS);
 
     expect(await waitForRing(await app.relaunch())).toBe('07:00');
   });
