@@ -4,12 +4,14 @@ import { createInstance, type TFunction } from 'i18next';
 
 import { RESOURCES } from '@/i18n/resources';
 
+import { emulateFontScale } from './emulateFontScale';
 import { test as phoneTest } from '../support/fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const SETTLE_MS = 600;
 
 interface CaptureFixtures {
+  fontScale: number;
   /** Translates into the project's language, so that one script serves every language. */
   t: TFunction;
   /** Saves `screenshots/<project>/<name>.png`. `height` shows a long screen whole. */
@@ -17,6 +19,7 @@ interface CaptureFixtures {
 }
 
 export const test = phoneTest.extend<CaptureFixtures>({
+  fontScale: [1, { option: true }],
   async t({ locale }, runTest) {
     const options = {
       resources: RESOURCES,
@@ -26,7 +29,8 @@ export const test = phoneTest.extend<CaptureFixtures>({
     };
     await runTest(await createInstance().init(options));
   },
-  async capture({ page, viewport }, runTest, { project }) {
+  async capture({ page, viewport, fontScale }, runTest, { project }) {
+    await emulateFontScale(page, fontScale);
     await runTest(async (name, options) => {
       await page.setViewportSize({ ...viewport, ...options });
       await page.waitForTimeout(SETTLE_MS);

@@ -10,7 +10,7 @@ export default defineConfig({
   use: { ...testConfig.use, deviceScaleFactor: 2 },
   projects: [
     { name: 'en' },
-    { name: 'en-small', use: { locale: 'en-US', viewport: SMALL_VIEWPORT } },
+    { name: 'en-small', use: { locale: 'en-US', viewport: SMALL_VIEWPORT, fontScale: 1.3 } },
     { name: 'de-small', use: { locale: 'de-DE', viewport: SMALL_VIEWPORT } },
     { name: 'ja-small', use: { locale: 'ja-JP', viewport: SMALL_VIEWPORT } },
   ],
