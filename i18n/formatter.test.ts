@@ -20,10 +20,10 @@ it('shows a night in the time zone where it was recorded', () => {
 });
 
 it.each([
-  [45, '45 min'],
-  [480, '8 h'],
-  [442, '7 h 22 min'],
-  [119.6, '2 h'],
+  [45, '45\u00a0min'],
+  [480, '8\u00a0h'],
+  [442, '7\u00a0h 22\u00a0min'],
+  [119.6, '2\u00a0h'],
 ])('formats %d minutes as %s', (minutes, expected) => {
   expect(buildFormatter('en-GB').formatDuration(minutes)).toBe(expected);
 });

@@ -2,6 +2,7 @@ import './pluralRules';
 
 import { createInstance } from 'i18next';
 
+import { duplicatePeriodProcessor } from './duplicatePeriodProcessor';
 import { RESOURCES } from './resources';
 
 declare module 'i18next' {
@@ -12,11 +13,12 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.init({
+void i18n.use(duplicatePeriodProcessor).init({
   resources: RESOURCES,
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
+  postProcess: duplicatePeriodProcessor.name,
   // React Native renders text, not markup. The PDF export escapes its own values.
   interpolation: { escapeValue: false },
 });

@@ -31,3 +31,29 @@ it.each([
 ])('chooses the %s plural form for %d', (lng, count, expectedText) => {
   expect(i18n.t('player.soundCount', { lng, count })).toBe(expectedText);
 });
+
+it.each(LANGUAGES)('%s allows no line break between a number and its unit', (language) => {
+  expect(JSON.stringify(RESOURCES[language]).match(/(\d|}}) (h|min|s|dB|MB|Mo)[ ".,]/g)).toBeNull();
+});
+
+// The article depends on the hour: "a la 1:30" but "a las 2:30", "all’1:30" but "alle 2:30".
+it.each([
+  ['es', /\blas? {{\w+}}/gi],
+  ['it', /\b(al|dal|del)?le {{\w+}}/gi],
+])('%s has no article directly before a time placeholder', (language, pattern) => {
+  expect(JSON.stringify(RESOURCES[language]).match(pattern)).toBeNull();
+});
+
+it('ends a sentence with one period after an abbreviated month', () => {
+  const values = { lng: 'fr', price: '40 €', date: '16 janv.' };
+
+  expect(i18n.t('paywall.plans.year.trialTerms', values)).toBe(
+    'Puis 40 € par an, sauf résiliation avant le 16 janv.',
+  );
+});
+
+it('separates two sentences with one period after "a.m."', () => {
+  expect(i18n.t('home.notices.interrupted.message', { lng: 'en', time: '3:00 a.m.' })).toBe(
+    'Moonwake was closed at 3:00 a.m. Everything up to then is saved.',
+  );
+});
