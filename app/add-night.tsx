@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ManualNightErrorBanner } from '@/components/analytics/ManualNightErrorBanner';
 import { ManualNightFields } from '@/components/analytics/ManualNightFields';
 import { NightDial } from '@/components/analytics/NightDial';
 import { Button } from '@/components/ui/Button';
@@ -8,9 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { toMinuteOfDay } from '@/domain/time/timeOfDay';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useManualNightForm } from '@/hooks/useManualNightForm';
+import { spacing } from '@/theme';
 
 export default function AddNightScreen(): ReactNode {
   const { t } = useTranslation();
@@ -19,22 +20,26 @@ export default function AddNightScreen(): ReactNode {
   return (
     <Screen
       header={<ScreenHeader title={t('analytics.addNight.title')} />}
-      footer={<Button label={t('analytics.addNight.save')} isBusy={isSaving} onPress={saveNight} />}
+      footer={
+        <>
+          {error && <ManualNightErrorBanner error={error} />}
+          <Button label={t('analytics.addNight.save')} isBusy={isSaving} onPress={saveNight} />
+        </>
+      }
     >
-      <Column align="center" justify="center" style={{ flexGrow: 1 }}>
-        <NightDial
-          bedtimeMinute={toMinuteOfDay(input.bedtime)}
-          wakeMinute={toMinuteOfDay(input.wakeTime)}
-        >
+      <ManualNightFields input={input} onChange={updateInput} />
+      <Column align="center" style={{ paddingVertical: spacing.md }}>
+        <NightDial bedtime={input.bedtime} wakeTime={input.wakeTime} onChange={updateInput}>
           <Column accessible align="center">
-            <Text variant="titleLarge">{formatDuration(durationMinutes)}</Text>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="title" maxFontSizeMultiplier={1}>
+              {formatDuration(durationMinutes)}
+            </Text>
+            <Text variant="label" color="textSecondary">
               {t('analytics.addNight.duration')}
             </Text>
           </Column>
         </NightDial>
       </Column>
-      <ManualNightFields input={input} error={error} onChange={updateInput} />
       <Text variant="caption" color="textMuted" align="center">
         {t('analytics.addNight.note')}
       </Text>

@@ -30,6 +30,7 @@ export default function DownloadsScreen(): ReactNode {
       <TrackList
         tracks={trackIds.flatMap((id) => tracksById.get(id) ?? [])}
         header={<DownloadsSummary />}
+        hasTrashIcons
         getCaption={({ kind, fileSizeBytes }) =>
           joinDetails([t(`player.kinds.${kind}`), formatFileSize(fileSizeBytes)])
         }

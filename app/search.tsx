@@ -10,12 +10,12 @@ import { SearchField } from '@/components/ui/SearchField';
 import { listSearchableTracks } from '@/domain/library/collections';
 import { useCatalog, useTrackSearch } from '@/hooks/useCatalog';
 import { useLanguageFilter } from '@/hooks/useLibrary';
-import { useTrackText } from '@/hooks/useTrackText';
+import { joinDetails, useTrackText } from '@/hooks/useTrackText';
 import type { CatalogTrack } from '@/types/media';
 
 export default function SearchScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatCategory } = useTrackText();
+  const { describeTrack, formatCategory } = useTrackText();
   const [query, setQuery] = useState('');
   const catalogTracks = useCatalog((state) => state.tracks);
   const language = useLanguageFilter();
@@ -49,6 +49,7 @@ export default function SearchScreen(): ReactNode {
     <Screen header={header} isScrollable={false}>
       <TrackList
         tracks={results ?? []}
+        getCaption={(track) => joinDetails([t(`player.kinds.${track.kind}`), describeTrack(track)])}
         emptyState={results ? noResults : <SearchSuggestions tracks={tracks} />}
       />
     </Screen>

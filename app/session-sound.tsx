@@ -22,10 +22,11 @@ import { useLanguageFilter } from '@/hooks/useLibrary';
 import { useServices } from '@/hooks/useServices';
 import { useSessionSound } from '@/hooks/useSessionSound';
 import { useStarterMixes } from '@/hooks/useStarterMixes';
+import { joinDetails } from '@/hooks/useTrackText';
 import type { CatalogTrack } from '@/types/media';
 import type { PlayableMix } from '@/types/mix';
 
-const SOUND_KINDS = ['mix', 'story', 'meditation'] as const;
+const SOUND_KINDS = ['mix', 'music', 'story', 'meditation'] as const;
 
 export default function SessionSoundScreen(): ReactNode {
   const { t } = useTranslation();
@@ -36,11 +37,11 @@ export default function SessionSoundScreen(): ReactNode {
   const tracks = useCatalog((state) => state.tracks);
   const language = useLanguageFilter();
   const contentPadding = useContentPadding();
-  const { sound, description } = useSessionSound();
+  const { sound, description, isUnavailable } = useSessionSound();
   const chosenTrack = useTrack(sound?.id ?? '');
-  const [kind, setKind] = useState(
-    SOUND_KINDS.find((value) => value === chosenTrack?.kind) ?? 'mix',
-  );
+  const chosenKind = SOUND_KINDS.find((value) => value === chosenTrack?.kind) ?? 'mix';
+  const [kind, setKind] = useState(chosenKind);
+  const hasTimer = kind === chosenKind && (kind === 'mix' || kind === 'music');
 
   const header = (
     <>
@@ -58,7 +59,7 @@ export default function SessionSoundScreen(): ReactNode {
   );
   const footer = (
     <>
-      {kind === 'mix' && sound?.type === 'mix' && (
+      {sound && hasTimer && (
         <TimerControl
           value={sound.timerMin}
           onChange={(timerMin) => sessionSetupStore.setState({ sound: { ...sound, timerMin } })}
@@ -66,7 +67,9 @@ export default function SessionSoundScreen(): ReactNode {
       )}
       {sound && (
         <Text variant="caption" color="textMuted" align="center">
-          {description}
+          {isUnavailable || kind === chosenKind
+            ? description
+            : joinDetails([sound.title, description])}
         </Text>
       )}
       <Button label={t('common.done')} onPress={goBack} />

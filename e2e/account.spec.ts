@@ -54,7 +54,7 @@ test.describe('sign-in', () => {
   }) => {
     const email = createEmailAddress();
     await submitEmail(page, email);
-    await expect(page.getByText(/New code in \d+ s/)).toBeVisible();
+    await expect(page.getByText(/New code in \d+\ss/)).toBeVisible();
     await getCodeField(page).fill((await readSignInCode(email)) === '000000' ? '111111' : '000000');
     await expect(page.getByText('That code isn’t right')).toBeVisible();
 

@@ -115,6 +115,21 @@ test('a night added by hand appears in the chart', async ({ page, phone }) => {
   await expect(getDurationBars(page)).toHaveAccessibleName(/8 Jan: 11.h asleep/);
 });
 
+test('dragging the dial’s sun to the bottom sets the wake time to noon', async ({
+  page,
+  phone,
+}) => {
+  await phone.launch('/add-night');
+  const moon = await page.getByTestId('dial-handle-moon').boundingBox();
+
+  await page.getByTestId('dial-handle-sunny').hover();
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize().width / 2, moon.y + 400, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('textbox', { name: 'Got up' })).toHaveValue('12:00');
+});
+
 test('explains why a night cannot be added', async ({ page, phone }) => {
   await addSessions(page, buildNightSeries(TODAY, [{}]));
   await selectTab(page, 'Analytics');

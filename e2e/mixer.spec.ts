@@ -65,7 +65,7 @@ test('acceptance 7: a saved mix is listed in My Mixes with its volumes', async (
   await phone.launch('/mixes');
 
   await expect(page.getByRole('button', { name: 'Play Rainy night 🌧️' })).toContainText(
-    'Light Rain 50 · Steady Rain 70 · Rain on a Tent 70',
+    'Light Rain 50% · Steady Rain 70% · Rain on a Tent 70%',
   );
 });
 

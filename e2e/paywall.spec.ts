@@ -35,11 +35,11 @@ test.beforeEach(({ phone }) => phone.launchOnboarded());
 test('names the feature, and the first charge of the selected plan', async ({ page, phone }) => {
   await phone.launch('/paywall?feature=mixLayers');
   await expect(page.getByText('Layer more sounds')).toBeVisible();
-  await expect(page.getByText('Then $39.99 a year unless you cancel before 11 Jan.')).toBeVisible();
+  await expect(page.getByText('Then $39.99 a year from 11 Jan')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Monthly' }).click();
 
-  await expect(page.getByText('Then $7.99 a month unless you cancel before 11 Jan.')).toBeVisible();
+  await expect(page.getByText('Then $7.99 a month from 11 Jan')).toBeVisible();
 });
 
 test('an unknown feature shows the plain offer, with its terms and privacy', async ({

@@ -99,6 +99,15 @@ test('the Player follows music through its collection', async ({ page, phone }) 
   await waitUntilPlaying(page);
 });
 
+test('skips to the next piece of music', async ({ page, phone }) => {
+  await openTitle(page, 'Lamp on the Landing');
+
+  await phone.pressButton('Next piece');
+
+  await expect(findHeading(page, 'Slow Snowfall')).toBeVisible();
+  await waitUntilPlaying(page);
+});
+
 test('offers a high-quality device voice at first play, and reads with it', async ({ page }) => {
   await page.evaluate(() =>
     devControls.fakes.speechSynthesizer.state.setState({ quality: 'enhanced' }),

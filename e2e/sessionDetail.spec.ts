@@ -69,7 +69,6 @@ test('a night on the nightstand gets placement advice', async ({ page, phone }) 
 });
 
 test('a night without motion samples reports the gap', async ({ page, phone }) => {
-  await phone.launchOnboarded();
   await phone.setConditions({ motion: 'noSamples' });
   await startNight(page, phone);
 

@@ -21,6 +21,18 @@ test('a starter mix plays when the night starts', async ({ page, phone }) => {
   await expect(page.getByText('2 sounds · 30 min left')).toBeVisible();
 });
 
+test('music plays with a 30-minute timer when the night starts', async ({ page, phone }) => {
+  await chooseSound(page, phone, 'Music', 'Slow Snowfall');
+  await expect(page.getByText('Fades out after 30 min')).toBeVisible();
+
+  await phone.pressButton('Start');
+
+  await waitUntilPlaying(page);
+  expect(await page.evaluate(() => devControls.getServices().playback.store.getState().timer)).toBe(
+    30,
+  );
+});
+
 test('a story that was offline at bedtime can be played after reconnecting', async ({
   page,
   phone,

@@ -54,14 +54,14 @@ test('clip storage deletes old clips or all of them', async ({ page, phone }) =>
   await phone.loadSampleHistory(6);
   await phone.pressButton('Settings');
 
-  await phone.pressButton(/^Snore clips [\d.]+ MB/);
+  await phone.pressButton(/^Snore clips [\d.]+\sMB/);
   await phone.pressButton('Delete clips');
   await expect(page.getByText('No clips are that old')).toBeVisible();
   await phone.pressButton(/^Snore clips/);
   await page.getByRole('radio', { name: 'All clips' }).click();
   await phone.pressButton('Delete clips');
 
-  await expect(page.getByText(/^Freed [\d.]+ MB/)).toBeVisible();
+  await expect(page.getByText(/^Freed [\d.]+\sMB/)).toBeVisible();
   expect(await page.evaluate(() => devControls.fakes.fileStore.list('clips'))).toEqual([]);
 });
 

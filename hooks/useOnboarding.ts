@@ -12,7 +12,8 @@ export const ONBOARDING_STEPS = ['goal', 'schedule', 'language', ...PERMISSION_N
 
 const DEFAULT_SCHEDULE: SleepSchedule = {
   goalHours: 8,
-  targetBedtime: '23:00',
+  // A quarter of an hour more in bed than the goal, for falling asleep.
+  targetBedtime: '22:45',
   targetWake: '07:00',
 };
 

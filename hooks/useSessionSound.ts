@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { isNarrated } from '@/domain/catalog/tracks';
 import type { SessionSound } from '@/types/sessionSetup';
 
-import { useCatalog } from './useCatalog';
+import { useCatalog, useTrack } from './useCatalog';
 import { useFormatter } from './useFormatter';
 import { useLimits } from './useLimits';
 import { useMediaAction } from './useMediaAction';
@@ -11,6 +12,7 @@ import { useServices } from './useServices';
 
 interface SessionSoundSummary {
   sound: SessionSound | null;
+  isNarration: boolean;
   /** True for a sound that has locked or gone offline since it was chosen. */
   isUnavailable: boolean;
   /** Says when the sound ends, or that it is unavailable. */
@@ -29,15 +31,22 @@ export function useSessionSound(): SessionSoundSummary {
     () => sound !== null && sessionSound.findRefusal(sound) !== null,
   );
 
+  const track = useTrack(sound?.id ?? '');
+  const isNarration = track !== undefined && isNarrated(track);
+
   function describeSound(): string {
     if (sound === null) return t('mixer.session.none');
     if (isUnavailable) return t('player.sessionSoundFailed', { title: sound.title });
-    if (sound.type === 'track') return t('mixer.session.stopsWhenAsleep');
-    if (sound.timerMin === null) return t('mixer.session.playsAllNight');
+    if (isNarration) return t('mixer.session.stopsWhenAsleep');
+    if (sound.timerMin === null) {
+      return t(
+        sound.type === 'mix' ? 'mixer.session.playsAllNight' : 'mixer.session.playsCollection',
+      );
+    }
     return t('mixer.session.fadesAfter', { duration: formatDuration(sound.timerMin) });
   }
 
-  return { sound, isUnavailable, description: describeSound() };
+  return { sound, isNarration, isUnavailable, description: describeSound() };
 }
 
 /** Returns a function that chooses tonight's sound, or answers its refusal. */

@@ -32,3 +32,5 @@ export interface ActiveMix extends MixLabel, Pick<Mix, 'masterVolume' | 'isDrift
 
 export type MixRequest = Partial<MixLabel> &
   Pick<Mix, 'layers' | 'masterVolume' | 'timerMin' | 'isDriftOn'>;
+
+export type SkipDirection = 'back' | 'forward';

@@ -7,7 +7,7 @@ import type { DateEntry } from '@/domain/analytics/metrics';
 import type { SleepDay } from '@/domain/analytics/sleepDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenSession } from '@/hooks/useOpenSession';
-import { phaseColors, spacing } from '@/theme';
+import { colors, phaseColors, spacing } from '@/theme';
 import type { Phase } from '@/types/epoch';
 
 import { DateAxis, ValueAxis, type AxisTick } from './ChartAxes';
@@ -68,7 +68,13 @@ export function DayColumnChart(props: DayColumnChartProps): ReactNode {
 
   function renderColumn({ date, day }: DateEntry): ReactNode {
     const bars = day ? getBars(day) : [];
-    if (day === null || bars.length === 0) return <View key={date} style={styles.column} />;
+    if (day === null || bars.length === 0) {
+      return (
+        <View key={date} style={styles.column}>
+          <View style={[styles.bar, styles.missingBar]} />
+        </View>
+      );
+    }
     return (
       <Touchable
         key={date}
@@ -101,6 +107,7 @@ const styles = StyleSheet.create({
   chart: { marginTop: spacing.sm },
   column: { flex: 1 },
   incompleteColumn: { opacity: 0.45 },
+  missingBar: { bottom: 0, height: MIN_BAR_HEIGHT, backgroundColor: colors.track },
   bar: {
     position: 'absolute',
     left: '17%',

@@ -13,17 +13,25 @@ export function EmptyPeriod({ period }: { period: Period }): ReactNode {
   const { unit, range, maximumDate, hasLockedNights } = period;
   if (hasLockedNights) return <UpgradeCard feature="history" />;
 
-  const params = range.lastDate < maximumDate ? { date: range.lastDate } : {};
+  const isPast = range.lastDate < maximumDate;
+  const params = isPast ? { date: range.lastDate } : {};
+  const addNight = {
+    label: t('analytics.empty.action'),
+    onPress: () => router.navigate({ pathname: '/add-night', params }),
+  };
+  const trackTonight = {
+    label: t('export.noNights.action'),
+    onPress: () => router.navigate('/setup'),
+  };
+
   return (
     <EmptyState
       icon="stats-chart"
       illustration="cabin"
       title={t(`analytics.units.${unit}.empty`)}
       message={t('analytics.empty.message')}
-      action={{
-        label: t('analytics.empty.action'),
-        onPress: () => router.navigate({ pathname: '/add-night', params }),
-      }}
+      action={isPast ? addNight : trackTonight}
+      secondaryAction={isPast ? undefined : addNight}
     />
   );
 }

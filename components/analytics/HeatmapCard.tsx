@@ -7,20 +7,34 @@ import { getCalendarWeek, getDayOfMonth, listDates } from '@/domain/time/calenda
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenSession } from '@/hooks/useOpenSession';
 import { useProfile } from '@/hooks/useProfile';
-import { colors, layout, radii } from '@/theme';
+import { colors, layout, radii, spacing } from '@/theme';
 
+import { LegendItem } from './LegendItem';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** From least to most sleep. */
+/** From least to most sleep. A night belongs to the last level whose shortfall it stays within. */
 const LEVELS = [
-  { minGoalFraction: 0, background: 'control', text: 'text' },
-  { minGoalFraction: 0.85, background: 'primaryGlow', text: 'text' },
-  { minGoalFraction: 0.93, background: 'primary', text: 'text' },
-  { minGoalFraction: 1, background: 'success', text: 'textOnLight' },
+  { maxShortfallMinutes: Infinity, background: 'accent', text: 'textOnLight' },
+  { maxShortfallMinutes: 60, background: 'primary', text: 'text' },
+  { maxShortfallMinutes: 0, background: 'success', text: 'textOnLight' },
 ] as const;
+
+function HeatmapLegend(): ReactNode {
+  const { formatDuration } = useFormatter();
+  const goalMinutes = useProfile().goalHours * 60;
+  const nearGoal = formatDuration(goalMinutes - LEVELS[1].maxShortfallMinutes);
+  const labels = [`< ${nearGoal}`, `≥ ${nearGoal}`, `≥ ${formatDuration(goalMinutes)}`];
+  return (
+    <Row aria-hidden wrap gap="md" justify="center">
+      {LEVELS.map(({ background }, index) => (
+        <LegendItem key={background} color={colors[background]} label={labels[index]} />
+      ))}
+    </Row>
+  );
+}
 
 function HeatmapCell({ date, day }: DateEntry): ReactNode {
   const { t } = useTranslation();
@@ -38,9 +52,10 @@ function HeatmapCell({ date, day }: DateEntry): ReactNode {
     );
   }
 
-  const goalFraction = day.asleepMinutes / (goalHours * 60);
+  const shortfallMinutes = goalHours * 60 - day.asleepMinutes;
   const level =
-    LEVELS.findLast(({ minGoalFraction }) => goalFraction >= minGoalFraction) ?? LEVELS[0];
+    LEVELS.findLast(({ maxShortfallMinutes }) => shortfallMinutes <= maxShortfallMinutes) ??
+    LEVELS[0];
   return (
     <Touchable
       aria-label={t('analytics.reading', {
@@ -70,7 +85,7 @@ export function HeatmapCard({ entries }: { entries: DateEntry[] }): ReactNode {
   const firstWeekDates = listDates(getCalendarWeek(firstDate, firstWeekday));
   return (
     <Card title={t('analytics.heatmap.title')}>
-      <Row aria-hidden>
+      <Row aria-hidden style={styles.grid}>
         {firstWeekDates.map((date) => (
           <Column key={date} fill align="center">
             <Text variant="label" color="textMuted">
@@ -79,7 +94,7 @@ export function HeatmapCard({ entries }: { entries: DateEntry[] }): ReactNode {
           </Column>
         ))}
       </Row>
-      <Row wrap>
+      <Row wrap style={styles.grid}>
         {firstWeekDates
           .filter((date) => date < firstDate)
           .map((date) => (
@@ -89,25 +104,13 @@ export function HeatmapCard({ entries }: { entries: DateEntry[] }): ReactNode {
           <HeatmapCell key={entry.date} {...entry} />
         ))}
       </Row>
-      <Row aria-hidden gap="xs" justify="center">
-        <Text variant="caption" color="textMuted">
-          {t('analytics.heatmap.lowest')}
-        </Text>
-        {LEVELS.map(({ background }) => (
-          <View
-            key={background}
-            style={[styles.legendSwatch, { backgroundColor: colors[background] }]}
-          />
-        ))}
-        <Text variant="caption" color="textMuted">
-          {t('analytics.heatmap.highest')}
-        </Text>
-      </Row>
+      <HeatmapLegend />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  grid: { marginHorizontal: -spacing.sm },
   // Slightly under a seventh, so that rounding never wraps the last column.
   cell: {
     width: '14.28%',
@@ -115,7 +118,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  swatch: { position: 'absolute', inset: 2, borderRadius: radii.small },
+  swatch: { position: 'absolute', inset: 3, borderRadius: radii.small },
   incompleteSwatch: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
-  legendSwatch: { width: 14, height: 14, borderRadius: 4 },
 });

@@ -5,7 +5,7 @@ import { isNap } from '@/domain/analytics/sleepDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenSession } from '@/hooks/useOpenSession';
 import { useProfile } from '@/hooks/useProfile';
-import { spacing } from '@/theme';
+import { joinDetails } from '@/hooks/useTrackText';
 import type { EndedSession } from '@/types/sleep';
 
 import { Button } from '../ui/Button';
@@ -45,16 +45,14 @@ function JournalRow({ session }: { session: EndedSession }): ReactNode {
       <Row gap="md">
         {badge}
         <Column fill>
-          <Row wrap justify="space-between" style={{ columnGap: spacing.sm }}>
-            <Text variant="bodyStrong">
-              {isNap(session, schedule) ? t('analytics.journal.nap', { date }) : date}
-            </Text>
-            <Text variant="captionStrong" color="primaryText">
-              {formatDuration(session.asleepMinutes)}
-            </Text>
-          </Row>
+          <Text variant="bodyStrong">
+            {isNap(session, schedule) ? t('analytics.journal.nap', { date }) : date}
+          </Text>
           <Text variant="caption" color="textMuted">
-            {formatTimeRange(session, session.timeZone)}
+            {joinDetails([
+              formatDuration(session.asleepMinutes),
+              formatTimeRange(session, session.timeZone),
+            ])}
           </Text>
         </Column>
         <Icon name="chevron-forward" size={18} color="textMuted" />
@@ -69,7 +67,7 @@ export function JournalCard({ sessions }: { sessions: EndedSession[] }): ReactNo
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleSessions = isExpanded ? sessions : sessions.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <Card title={t('analytics.journal.title')}>
+    <Card>
       {visibleSessions.map((session) => (
         <JournalRow key={session.id} session={session} />
       ))}

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ManualNightError, ManualNightInput } from '@/domain/analytics/manualNight';
+import type { ManualNightInput } from '@/domain/analytics/manualNight';
 import { useClock } from '@/hooks/useClock';
 
-import { ManualNightErrorText } from './ManualNightErrorText';
 import { Card } from '../ui/Card';
 import { DateRow } from '../ui/DateRow';
 import { Divider } from '../ui/Divider';
@@ -16,15 +15,21 @@ const TIME_FIELDS = ['bedtime', 'wakeTime'] as const;
 
 interface ManualNightFieldsProps {
   input: ManualNightInput;
-  error: ManualNightError | null;
   onChange(changes: Partial<ManualNightInput>): void;
 }
 
-export function ManualNightFields({ input, error, onChange }: ManualNightFieldsProps): ReactNode {
+export function ManualNightFields({ input, onChange }: ManualNightFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { today } = useClock();
   return (
     <Card>
+      <DateRow
+        label={t('analytics.addNight.wakeDate')}
+        value={input.wakeDate}
+        maximumDate={today}
+        onChange={(wakeDate) => onChange({ wakeDate })}
+      />
+      <Divider />
       <Row gap="md" align="flex-end">
         {TIME_FIELDS.map((field) => (
           <Column key={field} fill align="center" gap="xs">
@@ -40,15 +45,6 @@ export function ManualNightFields({ input, error, onChange }: ManualNightFieldsP
           </Column>
         ))}
       </Row>
-      <ManualNightErrorText section="times" error={error} />
-      <Divider />
-      <ManualNightErrorText section="date" error={error} />
-      <DateRow
-        label={t('analytics.addNight.wakeDate')}
-        value={input.wakeDate}
-        maximumDate={today}
-        onChange={(wakeDate) => onChange({ wakeDate })}
-      />
     </Card>
   );
 }

@@ -5,16 +5,15 @@ import { getPhaseMinutes } from '@/domain/analytics/nightStatistics';
 import type { SleepDay } from '@/domain/analytics/sleepDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenSession } from '@/hooks/useOpenSession';
-import { useProfile } from '@/hooks/useProfile';
 import type { PhaseSegment } from '@/types/sleep';
 
+import { GoalProgress } from '../sleep/GoalProgress';
 import { PhaseChart } from '../sleep/PhaseChart';
 import { PhaseShares } from '../sleep/PhaseShares';
 import { QualityRing } from '../sleep/QualityRing';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { Stat } from '../ui/Stat';
 import { Text } from '../ui/Text';
@@ -28,11 +27,9 @@ interface NightCardProps {
 
 export function NightCard({ day, segments }: NightCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatMinuteOfDay, formatPercent } = useFormatter();
+  const { formatDuration, formatMinuteOfDay } = useFormatter();
   const openSession = useOpenSession();
-  const goalMinutes = useProfile().goalHours * 60;
   const { asleepMinutes, mainSession: session } = day;
-  const goalFraction = asleepMinutes / goalMinutes;
   const phaseMinutes = getPhaseMinutes(day);
   return (
     <Card
@@ -44,13 +41,7 @@ export function NightCard({ day, segments }: NightCardProps): ReactNode {
         {session.qualityScore !== null && <QualityRing score={session.qualityScore} size="small" />}
         <Column fill gap="xs">
           <Text variant="titleLarge">{formatDuration(asleepMinutes)}</Text>
-          <ProgressBar fraction={Math.min(1, goalFraction)} />
-          <Text variant="caption" color="textMuted">
-            {t('analytics.night.goalShare', {
-              percent: formatPercent(100 * goalFraction),
-              goal: formatDuration(goalMinutes),
-            })}
-          </Text>
+          <GoalProgress asleepMinutes={asleepMinutes} />
         </Column>
       </Row>
       {segments.length > 0 && (

@@ -15,6 +15,9 @@ import { Stat } from '../ui/Stat';
 import { Text } from '../ui/Text';
 
 const AXIS_PADDING_MINUTES = 15;
+const TICK_MINUTES = [0, 3, 6, 9, 12, 15, 18, 21].map((hour) => hour * 60);
+/** Keeps the label of an hour clear of the labels of the averages. */
+const TICK_CLEARANCE_MINUTES = 60;
 
 interface RegularityCardProps {
   entries: DateEntry[];
@@ -48,6 +51,10 @@ export function RegularityCard({ entries, summary }: RegularityCardProps): React
       deviationMinutes: summary.wakeDeviationMinutes,
     },
   ] as const;
+  const hourTicks = TICK_MINUTES.map((minute) => ({
+    value: getMinutesUntil(summary.bedtimeMinute, minute),
+    label: formatMinuteOfDay(minute),
+  })).filter(({ value }) => Math.min(value, averageBar.to - value) >= TICK_CLEARANCE_MINUTES);
   return (
     <Card title={t('analytics.regularity.title')}>
       <Row gap="md" align="flex-start">
@@ -68,7 +75,10 @@ export function RegularityCard({ entries, summary }: RegularityCardProps): React
           top: Math.min(...bars.map(({ from }) => from)) - AXIS_PADDING_MINUTES,
           bottom: Math.max(...bars.map(({ to }) => to)) + AXIS_PADDING_MINUTES,
         }}
-        ticks={averages.map(({ value, label }) => ({ value, label, isReference: true }))}
+        ticks={[
+          ...hourTicks,
+          ...averages.map(({ value, label }) => ({ value, label, isReference: true })),
+        ]}
         getBars={(day) => [getSleepBar(day)]}
         describeDay={(day) =>
           t('common.range', {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SCORE_NAMES, type MetricName } from '@/domain/analytics/metrics';
 import { useFormatter } from '@/hooks/useFormatter';
 import { colors } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 import { ScoreTab } from './ScoreTab';
 import type { TrendCardProps } from './trendCardProps';
@@ -13,6 +14,8 @@ import { Row } from '../ui/Stack';
 
 const MAX_SCORE = 100;
 const AXIS_STEP = 20;
+/** On a shorter axis, a good score would look like a collapse. */
+const MAX_AXIS_MINIMUM = 60;
 
 export function ScoresCard({ unit, entries, metrics }: TrendCardProps): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +26,11 @@ export function ScoresCard({ unit, entries, metrics }: TrendCardProps): ReactNod
 
   const metric = metrics[selectedName ?? firstMeasuredName];
   const lowestScore = Math.min(...metric.series.map((score) => score ?? MAX_SCORE));
-  const axisMinimum = Math.max(0, Math.floor((lowestScore - 1) / AXIS_STEP) * AXIS_STEP);
+  const axisMinimum = clamp(
+    Math.floor((lowestScore - 1) / AXIS_STEP) * AXIS_STEP,
+    0,
+    MAX_AXIS_MINIMUM,
+  );
   return (
     <Card title={t('analytics.scores')}>
       <Row role="tablist" gap="sm" align="stretch">

@@ -34,24 +34,27 @@ export function TrendReport({ unit, report, hasLockedNights }: TrendReportProps)
   return (
     <>
       <DurationCard {...trend} />
+      {dashboard && unit === 'month' && <HeatmapCard entries={entries} />}
       <ScoresCard {...trend} />
       {hasLockedNights && <UpgradeCard feature="history" />}
+      {dashboard && (
+        <PhaseTrendCard entries={entries} averageMinutes={dashboard.averagePhaseMinutes} />
+      )}
+
+      <SectionTitle title={t('analytics.sections.rhythm')} />
       <DebtCard {...trend} />
+      {dashboard && <RegularityCard entries={entries} summary={dashboard.summary} />}
+      {dashboard && <WeekSplitCard {...dashboard.weekSplit} />}
+
+      <SectionTitle title={t('analytics.sections.breathing')} />
       <SnoreMinutesCard {...trend} />
+      {dashboard && <SnoringByHourCard hours={dashboard.snoringByHour} />}
       <LoudestClipsCard clips={report.loudestClips} unit={unit} />
+      {dashboard && <ApneaHistoryCard entries={entries} />}
+
+      <SectionTitle title={t('analytics.journal.title')} />
       <JournalCard sessions={report.sessions} />
       {!canViewDashboard && <UpgradeCard feature="dashboard" />}
-      {dashboard && (
-        <>
-          <SectionTitle title={t('analytics.dashboard')} />
-          {unit === 'month' && <HeatmapCard entries={entries} />}
-          <PhaseTrendCard entries={entries} averageMinutes={dashboard.averagePhaseMinutes} />
-          <RegularityCard entries={entries} summary={dashboard.summary} />
-          <WeekSplitCard {...dashboard.weekSplit} />
-          <SnoringByHourCard hours={dashboard.snoringByHour} />
-          <ApneaHistoryCard entries={entries} />
-        </>
-      )}
     </>
   );
 }

@@ -14,10 +14,10 @@ import { LegendItem } from '../analytics/LegendItem';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-const CHART_HEIGHT = 92;
+const CHART_HEIGHT = 80;
 const CURVE_PADDING = 12;
 const SEGMENT_COUNT = 96;
-const AXIS_FRACTIONS = [0, 0.25, 0.5, 0.75];
+const AXIS_FRACTIONS = [0, 0.5, 1];
 
 /** The 24 hours from the wake time, with tonight's sleep period shaded. */
 export function AlertnessChart({ plan }: { plan: TonightPlan }): ReactNode {
@@ -58,13 +58,11 @@ export function AlertnessChart({ plan }: { plan: TonightPlan }): ReactNode {
         <Circle {...marker} r={11} fill={colors.track} />
         <Circle {...marker} r={5} fill={colors.text} />
       </Svg>
-      <Row>
+      <Row justify="space-between">
         {AXIS_FRACTIONS.map((fraction) => (
-          <Column key={fraction} fill>
-            <Text variant="label" color="textMuted">
-              {formatMinuteOfDay(wakeMinute + fraction * MINUTES_PER_DAY)}
-            </Text>
-          </Column>
+          <Text key={fraction} variant="label" color="textMuted">
+            {formatMinuteOfDay(wakeMinute + fraction * MINUTES_PER_DAY)}
+          </Text>
         ))}
       </Row>
       <Row wrap gap="md">

@@ -9,7 +9,7 @@ import {
 
 import { AdviceRow } from './AdviceRow';
 import { AssociationCard } from './AssociationCard';
-import { FactorRow } from './FactorRow';
+import { SimilarFactorsCard } from './SimilarFactorsCard';
 import { SectionTitle } from '../analytics/SectionTitle';
 import { UpgradeCard } from '../analytics/UpgradeCard';
 import { Card } from '../ui/Card';
@@ -47,18 +47,7 @@ export function AssociationSection({
           <AssociationCard key={index} {...association} />
         ))}
         {similarAssociations.length > 0 && (
-          <Card title={t('coach.patterns.similar')}>
-            {similarAssociations.map(({ factor, withFactor, withoutFactor }, index) => (
-              <FactorRow
-                key={index}
-                factor={factor}
-                subtitle={t('coach.patterns.counts', {
-                  withCount: withFactor.nightCount,
-                  withoutCount: withoutFactor.nightCount,
-                })}
-              />
-            ))}
-          </Card>
+          <SimilarFactorsCard associations={similarAssociations} />
         )}
       </>
     );

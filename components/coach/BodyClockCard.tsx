@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +9,8 @@ import { useProfile } from '@/hooks/useProfile';
 
 import { AlertnessChart } from './AlertnessChart';
 import { BedtimeReminderRow } from './BedtimeReminderRow';
-import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
 
 function classifyPlan({
@@ -24,6 +24,7 @@ function classifyPlan({
 
 export function BodyClockCard({ plan }: { plan: TonightPlan }): ReactNode {
   const { t } = useTranslation();
+  const router = useRouter();
   const { formatDuration, formatMinuteOfDay } = useFormatter();
   const { goalHours } = useProfile();
   return (
@@ -41,17 +42,20 @@ export function BodyClockCard({ plan }: { plan: TonightPlan }): ReactNode {
           wake: formatMinuteOfDay(plan.wakeMinute),
         })}
       </Text>
-      {plan.unreachedTarget !== null && (
-        <Banner
-          tone="info"
-          icon="bulb-outline"
-          message={t(`coach.bodyClock.unreached.${plan.unreachedTarget}`, {
+      {plan.unreachedTarget === 'idealBedtime' && (
+        <Text variant="caption" color="primaryText">
+          {t('coach.bodyClock.unreached.idealBedtime', {
             time: formatMinuteOfDay(plan.idealBedtimeMinute),
             limit: formatDuration(MAX_SHIFT_MINUTES),
           })}
-        />
+        </Text>
       )}
-      <Divider />
+      <Button
+        size="small"
+        icon="moon"
+        label={t('coach.setUpTonight')}
+        onPress={() => router.navigate('/setup')}
+      />
       <BedtimeReminderRow />
     </Card>
   );

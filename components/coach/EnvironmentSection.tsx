@@ -14,10 +14,13 @@ import { Divider } from '../ui/Divider';
 export function EnvironmentSection({ noise, tags }: EnvironmentSummary): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const hasData = noise !== null || tags.length > 0;
   return (
     <>
       <SectionTitle title={t('coach.environment.title')} />
-      <Card title={t('coach.environment.period', { dayCount: DEBT_DAY_COUNT })}>
+      <Card
+        title={hasData ? t('coach.environment.period', { dayCount: DEBT_DAY_COUNT }) : undefined}
+      >
         {noise ? (
           <AdviceRow
             badge={{ icon: 'home-outline', tone: noise.rating === 'quiet' ? 'success' : 'accent' }}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sum } from 'simple-statistics';
 
+import { MAX_SHIFT_MINUTES } from '@/domain/coaching/circadianBedtime';
 import type { TonightPlan } from '@/domain/coaching/tonightPlan';
 import { BASELINE_NIGHT_COUNT, DEBT_DAY_COUNT } from '@/domain/scores/sleepDebt';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -65,6 +66,11 @@ export function RecoveryCard({ plan }: { plan: TonightPlan }): ReactNode {
           </Text>
         </Column>
         <RecoveryNights plan={plan} />
+        {plan.unreachedTarget === 'recovery' && (
+          <Text variant="caption" color="textSecondary">
+            {t('coach.bodyClock.unreached.recovery', { limit: formatDuration(MAX_SHIFT_MINUTES) })}
+          </Text>
+        )}
       </>
     );
   }

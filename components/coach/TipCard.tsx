@@ -1,5 +1,7 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tip, TipId } from '@/domain/coaching/weeklyTips';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -8,6 +10,7 @@ import { spacing } from '@/theme';
 import { Card } from '../ui/Card';
 import { IconBadge, type IconBadgeProps } from '../ui/IconBadge';
 import { IconButton } from '../ui/IconButton';
+import { InlineButton } from '../ui/InlineButton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -27,6 +30,21 @@ const TIP_BADGES: Record<TipId, IconBadgeProps> = {
   morningLight: { icon: 'sunny-outline', tone: 'success' },
 };
 
+const LINK_PATHS = {
+  breathing: '/breathing',
+  export: '/export',
+  schedule: '/settings',
+  sound: '/session-sound',
+} as const;
+
+const TIP_LINKS: Partial<Record<TipId, keyof typeof LINK_PATHS>> = {
+  breathingPauses: 'export',
+  shortSchedule: 'schedule',
+  recurringNoise: 'sound',
+  slowOnset: 'sound',
+  windDown: 'breathing',
+};
+
 interface TipCardProps {
   tip: Tip;
   onDismiss(title: string): void;
@@ -44,6 +62,8 @@ function formatValues(
 export function TipCard({ tip, onDismiss }: TipCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatMinuteOfDay, formatPercent } = useFormatter();
+  const router = useRouter();
+  const link = TIP_LINKS[tip.id];
   const title = t(`coach.tips.${tip.id}.title`);
   const message = t(`coach.tips.${tip.id}.message`, {
     count: tip.nightCount,
@@ -52,20 +72,37 @@ export function TipCard({ tip, onDismiss }: TipCardProps): ReactNode {
     ...formatValues(formatPercent, tip.percentages),
   });
   return (
-    <Card style={{ gap: spacing.sm }}>
-      <Row gap="md" style={{ marginRight: -spacing.sm }}>
-        <IconBadge tone="primary" {...TIP_BADGES[tip.id]} />
+    <Card>
+      <Row gap="md" align="flex-start">
+        <IconBadge {...TIP_BADGES[tip.id]} />
         <Column fill>
-          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {message}
+          </Text>
+          {link && (
+            <InlineButton
+              label={t(`coach.links.${link}`)}
+              onPress={() => router.navigate(LINK_PATHS[link])}
+            />
+          )}
         </Column>
+      </Row>
+      <View style={styles.dismissButton}>
         <IconButton
           icon="close"
           tone="plain"
           label={t('coach.week.dismiss', { title })}
           onPress={() => onDismiss(title)}
         />
-      </Row>
-      <Text color="textSecondary">{message}</Text>
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingRight: spacing.xl, paddingBottom: spacing.xs },
+  dismissButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});

@@ -22,11 +22,13 @@ export function TonightPlanCard(): ReactNode {
   const router = useRouter();
   const { formatDuration, formatMinuteOfDay } = useFormatter();
   const { goalHours } = useProfile();
-  const { bedtimeMinute } = useTonightPlan();
+  const { bedtimeMinute, recoveryMinutes } = useTonightPlan();
   const { isAlarmOn, smartWindowMin, wakeTime } = useStore(useServices().sessionSetupStore);
   const goal = (
     <Text variant="caption" color="textMuted">
       {t('home.plan.goal', { duration: formatDuration(goalHours * 60) })}
+      {recoveryMinutes > 0 &&
+        ` ${t('coach.debt.extra', { duration: formatDuration(recoveryMinutes) })}`}
     </Text>
   );
   return (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { StartedTrack } from '@/domain/library/collections';
 import { useOpenTrack } from '@/hooks/useOpenTrack';
+import { usePlayback } from '@/hooks/usePlayback';
 import { useTrackText } from '@/hooks/useTrackText';
 import { colors, radii, spacing } from '@/theme';
 
@@ -20,6 +21,9 @@ export function ContinueCard({ track, progress }: StartedTrack): ReactNode {
   const { t } = useTranslation();
   const { openTrack } = useOpenTrack();
   const { formatLength } = useTrackText();
+  const isPlaying = usePlayback(
+    (state) => state.isPlaying && state.activeTrack?.track.id === track.id,
+  );
   const { positionSec, didFallAsleep } = progress;
   const durationSec = Math.max(track.durationSec ?? 1, positionSec);
   return (
@@ -47,7 +51,10 @@ export function ContinueCard({ track, progress }: StartedTrack): ReactNode {
           />
           <ProgressBar height={4} fraction={positionSec / durationSec} />
         </Column>
-        <IconBadge icon="play" tone={didFallAsleep ? 'primary' : 'neutral'} />
+        <IconBadge
+          icon={isPlaying ? 'volume-medium' : 'play'}
+          tone={didFallAsleep ? 'primary' : 'neutral'}
+        />
       </Row>
     </Card>
   );

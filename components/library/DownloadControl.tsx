@@ -25,11 +25,17 @@ interface DownloadAction {
 
 interface DownloadControlProps {
   track: CatalogTrack;
+  /** For the list of downloads, where marking each row as stored would say nothing. */
+  hasTrashIcon?: boolean;
   children(action: DownloadAction): ReactNode;
 }
 
 /** Starts, cancels or removes a download. `children` draws the button. */
-export function DownloadControl({ track, children }: DownloadControlProps): ReactNode {
+export function DownloadControl({
+  track,
+  hasTrashIcon,
+  children,
+}: DownloadControlProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const { downloads } = useServices();
@@ -52,7 +58,7 @@ export function DownloadControl({ track, children }: DownloadControlProps): Reac
     }
     if (isDownloaded) {
       return {
-        icon: completeIcon,
+        icon: hasTrashIcon ? <Icon name="trash-outline" color="textMuted" /> : completeIcon,
         label: t('library.downloads.removeTitle', { title }),
         caption: t('library.downloads.downloaded'),
         onPress: () => setConfirmingId(id),

@@ -14,6 +14,7 @@ interface TrackListProps {
   header?: ReactElement;
   emptyState: ReactElement;
   isNumbered?: boolean;
+  hasTrashIcons?: boolean;
   getCaption?(track: CatalogTrack): string;
 }
 
@@ -23,6 +24,7 @@ export function TrackList({
   header,
   emptyState,
   isNumbered,
+  hasTrashIcons,
   getCaption,
 }: TrackListProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -35,6 +37,7 @@ export function TrackList({
           <TrackRow
             track={item}
             number={isNumbered ? index + 1 : undefined}
+            hasTrashIcon={hasTrashIcons}
             caption={getCaption?.(item)}
           />
         )}

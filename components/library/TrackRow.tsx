@@ -23,9 +23,10 @@ interface TrackRowProps {
   caption?: string;
   /** Shown in place of the cover. */
   number?: number;
+  hasTrashIcon?: boolean;
 }
 
-export function TrackRow({ track, caption, number }: TrackRowProps): ReactNode {
+export function TrackRow({ track, caption, number, hasTrashIcon }: TrackRowProps): ReactNode {
   const { t } = useTranslation();
   const { openTrack, openReader } = useOpenTrack();
   const { id, kind, title } = track;
@@ -62,7 +63,7 @@ export function TrackRow({ track, caption, number }: TrackRowProps): ReactNode {
           <Icon name="reader-outline" size={22} color="primaryText" />
         </Touchable>
       )}
-      <DownloadControl track={track}>
+      <DownloadControl track={track} hasTrashIcon={hasTrashIcon}>
         {({ icon, label, onPress }) => (
           <Touchable aria-label={label} style={styles.button} onPress={onPress}>
             {icon}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useCover } from '@/hooks/useCatalog';
+import { useAvailability, useCover } from '@/hooks/useCatalog';
 import { usePlayback } from '@/hooks/usePlayback';
-import { joinDetails } from '@/hooks/useTrackText';
+import { joinDetails, useTrackText } from '@/hooks/useTrackText';
 import type { LibraryTrack } from '@/types/library';
 
 import { PlayerActions } from './PlayerActions';
@@ -26,6 +26,8 @@ export function Player({ track }: { track: LibraryTrack }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const cover = useCover(track);
+  const availability = useAvailability(track);
+  const { formatLength } = useTrackText();
   const activeTrack = usePlayback((state) =>
     state.activeTrack?.track.id === track.id ? state.activeTrack : null,
   );
@@ -34,8 +36,10 @@ export function Player({ track }: { track: LibraryTrack }): ReactNode {
   if (isScreenLocked) return <ScreenLock track={track} onUnlock={() => setIsScreenLocked(false)} />;
 
   const isActive = activeTrack !== null;
+  const isLocked = availability === 'locked' && !isActive;
   const { narrator, isSyntheticVoice } = track.credits;
   const credit = joinDetails([
+    isLocked ? formatLength(track.durationSec ?? 0) : null,
     track.series,
     narrator && t('player.readBy', { narrator }),
     isSyntheticVoice ? t('player.syntheticVoice') : null,
@@ -73,12 +77,12 @@ export function Player({ track }: { track: LibraryTrack }): ReactNode {
           </Text>
         )}
       </Column>
-      <Column>
+      <Column gap={isLocked ? 'lg' : 'none'}>
         <SpokenText track={track} activeTrack={activeTrack} />
-        <SeekBar track={track} isActive={isActive} />
-        <TransportControls track={track} status={activeTrack?.status} />
+        {!isLocked && <SeekBar track={track} isActive={isActive} />}
+        <TransportControls track={track} status={activeTrack?.status} isLocked={isLocked} />
       </Column>
-      <PlayerActions track={track} isActive={isActive} />
+      {!isLocked && <PlayerActions track={track} isActive={isActive} />}
     </Screen>
   );
 }

@@ -9,10 +9,10 @@ import { ListRow } from '../ui/ListRow';
 export function SessionSoundRow(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { sound, description } = useSessionSound();
+  const { sound, isNarration, description } = useSessionSound();
   return (
     <ListRow
-      icon={sound?.type === 'track' ? 'book-outline' : 'musical-notes-outline'}
+      icon={isNarration ? 'book-outline' : 'musical-notes-outline'}
       title={sound?.title ?? t('mixer.session.title')}
       subtitle={description}
       onPress={() => router.navigate('/session-sound')}

@@ -1,59 +1,59 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useAlarmProblems } from '@/hooks/useAlarmProblems';
-import { useLowBatteryPercent } from '@/hooks/useLowBatteryPercent';
-import { usePermission } from '@/hooks/usePermission';
-import { useServices } from '@/hooks/useServices';
+import { useSetupWarnings, type SetupWarning } from '@/hooks/useSetupWarnings';
+import { colors, layout, radii, spacing } from '@/theme';
 
-import { Banner } from '../ui/Banner';
+import { Divider } from '../ui/Divider';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-/** Everything that could spoil tonight's tracking or alarm, each with its fix. */
+const TOPIC_ICONS = {
+  alarm: { name: 'alarm', color: 'error' },
+  battery: { name: 'battery-dead-outline', color: 'accent' },
+  microphone: { name: 'mic-off-outline', color: 'accent' },
+  screen: { name: 'phone-portrait-outline', color: 'primaryText' },
+} as const;
+
+function WarningRow({ topic, message, fix }: SetupWarning): ReactNode {
+  const row = (
+    <Row gap="md" style={styles.row}>
+      <Icon {...TOPIC_ICONS[topic]} />
+      <Column fill>
+        <Text variant="caption" color="textSecondary">
+          {message} {fix && <Text variant="captionStrong">{fix.label}</Text>}
+        </Text>
+      </Column>
+      {fix && <Icon name="chevron-forward" size={18} color="textMuted" />}
+    </Row>
+  );
+  return fix ? <Touchable onPress={fix.onPress}>{row}</Touchable> : row;
+}
+
+/** One panel for all warnings. None is collapsed, because each can spoil the night. */
 export function SetupWarnings(): ReactNode {
-  const { t } = useTranslation();
-  const { platform, sessionSetupStore } = useServices();
-  const { isAlarmOn, isSnoreRecordingOn } = useStore(sessionSetupStore);
-  const { problems, fixProblem } = useAlarmProblems();
-  const percent = useLowBatteryPercent();
-  const microphone = usePermission('microphone');
-  if (microphone.status === undefined) return null;
-
-  const usesMicrophone = isSnoreRecordingOn && microphone.status === 'granted';
+  const warnings = useSetupWarnings();
+  if (warnings.length === 0) return null;
   return (
-    <>
-      {isAlarmOn &&
-        problems.map((problem) => (
-          <Banner
-            key={problem}
-            icon="alarm-outline"
-            message={t(`setup.problems.${problem}.message`)}
-            action={{
-              label: t(`setup.problems.${problem}.fix`),
-              onPress: () => fixProblem(problem),
-            }}
-          />
-        ))}
-      {percent !== null && (
-        <Banner icon="battery-dead-outline" message={t('tracking.lowBattery', { percent })} />
-      )}
-      {isSnoreRecordingOn && !usesMicrophone && (
-        <Banner
-          icon="mic-off-outline"
-          message={t('setup.snoring.denied')}
-          action={{
-            label: t(
-              microphone.status === 'denied'
-                ? 'common.openSettings'
-                : 'onboarding.microphone.allow',
-            ),
-            onPress: microphone.requestAccess,
-          }}
-        />
-      )}
-      {platform.backgroundExecution.needsScreenOn(usesMicrophone) && (
-        <Banner tone="info" icon="phone-portrait-outline" message={t('setup.screenStaysOn')} />
-      )}
-    </>
+    <View role="alert" style={styles.panel}>
+      {warnings.map((warning, index) => (
+        <Fragment key={warning.message}>
+          {index > 0 && <Divider />}
+          <WarningRow {...warning} />
+        </Fragment>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.accentSurface,
+  },
+  row: { minHeight: layout.touchTarget, paddingVertical: spacing.sm },
+});

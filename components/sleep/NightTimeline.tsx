@@ -3,21 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { buildMovementBars, buildSnoringBars } from '@/domain/scores/intensityBars';
-import { getTimeAtFraction } from '@/domain/time/interval';
-import { useFormatter } from '@/hooks/useFormatter';
 import type { SessionDetail } from '@/services/history/historyService';
 import { colors } from '@/theme';
 import { PHASES } from '@/types/epoch';
 import { clamp } from '@/utils/clamp';
 
+import { GapBands } from './GapBands';
 import { IntensityLane } from './IntensityLane';
 import { PhaseChart } from './PhaseChart';
+import { TimeAxis } from './TimeAxis';
 import { DragArea } from '../ui/DragArea';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 const ROW_HEIGHT = 34;
-const AXIS_FRACTIONS = [0, 0.5, 1];
 const ACCESSIBILITY_STEP = 1 / 32;
 
 interface NightTimelineProps {
@@ -36,7 +35,6 @@ export function NightTimeline({
   onMoveCursor,
 }: NightTimelineProps): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
   const { session, segments, epochs, snoreEvents } = detail;
   const hasSnoring = snoreEvents.length > 0;
   const rowLabels = [
@@ -48,6 +46,7 @@ export function NightTimeline({
   const lanes = useMemo(
     () => (
       <>
+        <GapBands session={session} segments={segments} />
         <PhaseChart interval={session} segments={segments} height={PHASES.length * ROW_HEIGHT} />
         {epochs.length > 0 && (
           <IntensityLane
@@ -97,13 +96,7 @@ export function NightTimeline({
             <View style={[styles.cursor, { left: `${cursorFraction * 100}%` }]} />
           )}
         </DragArea>
-        <Row aria-hidden justify="space-between">
-          {AXIS_FRACTIONS.map((fraction) => (
-            <Text key={fraction} variant="label" color="textMuted" isTabular>
-              {formatTime(getTimeAtFraction(session, fraction), session.timeZone)}
-            </Text>
-          ))}
-        </Row>
+        <TimeAxis session={session} />
       </Column>
     </Row>
   );

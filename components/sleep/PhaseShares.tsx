@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { computePhasePercentages } from '@/domain/scores/phasePercentages';
+import { computePhasePercentages, roundPhaseMinutes } from '@/domain/scores/phasePercentages';
 import { useFormatter } from '@/hooks/useFormatter';
 import { PHASES } from '@/types/epoch';
 import type { PhaseMinutes } from '@/types/sleep';
@@ -14,11 +14,12 @@ export function PhaseShares({ phaseMinutes }: { phaseMinutes: PhaseMinutes }): R
   const { t } = useTranslation();
   const { formatDuration, formatPercent } = useFormatter();
   const percentages = computePhasePercentages(phaseMinutes);
+  const wholeMinutes = roundPhaseMinutes(phaseMinutes);
   return (
     <Row wrap justify="space-between" align="flex-start" gap="xs">
       {PHASES.map((phase) => {
         const percent = formatPercent(percentages[phase]);
-        const duration = formatDuration(phaseMinutes[phase]);
+        const duration = formatDuration(wholeMinutes[phase]);
         const summary = `${t(`sleep.phases.${phase}`)}: ${percent}, ${duration}`;
         return (
           <Column key={phase} accessible role="group" aria-label={summary}>

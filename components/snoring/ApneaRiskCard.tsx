@@ -1,11 +1,14 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { computePausesPerHour, explainInsufficientRisk } from '@/domain/snoring/apneaRisk';
 import { useFormatter } from '@/hooks/useFormatter';
+import { colors } from '@/theme';
 import type { EndedSession } from '@/types/sleep';
 
 import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
@@ -20,6 +23,7 @@ const RISK_TONES = {
 
 export function ApneaRiskCard({ session }: { session: EndedSession }): ReactNode {
   const { t } = useTranslation();
+  const router = useRouter();
   const { formatDuration, formatNumber } = useFormatter();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   const { apneaRisk, breathingPauseCount, usableAudioMinutes } = session;
@@ -28,15 +32,22 @@ export function ApneaRiskCard({ session }: { session: EndedSession }): ReactNode
     apneaRisk === 'insufficient'
       ? t(`snoring.apnea.reasons.${explainInsufficientRisk(session)}`)
       : null;
+  function describeRate(): string {
+    const count = Number(computePausesPerHour(session).toFixed(1));
+    return t('snoring.apnea.rate', { count, rate: formatNumber(count, 1) });
+  }
+
+  function openExport(): void {
+    setIsExplanationOpen(false);
+    router.navigate('/export');
+  }
+
   return (
-    <Card>
+    <Card style={apneaRisk === 'elevated' && { backgroundColor: colors.accentSurface }}>
       <ListRow
         leading={<IconBadge icon="pulse" tone={RISK_TONES[apneaRisk]} />}
         title={title}
-        subtitle={
-          reason ??
-          t('snoring.apnea.rate', { rate: formatNumber(computePausesPerHour(session), 1) })
-        }
+        subtitle={reason ?? describeRate()}
         onPress={() => setIsExplanationOpen(true)}
       />
       {isExplanationOpen && (
@@ -50,6 +61,14 @@ export function ApneaRiskCard({ session }: { session: EndedSession }): ReactNode
           </Text>
           <Text color="textSecondary">{t('snoring.apnea.method')}</Text>
           <Text color="textSecondary">{t('snoring.apnea.advice')}</Text>
+          {apneaRisk !== 'insufficient' && (
+            <Button
+              variant="secondary"
+              icon="share-outline"
+              label={t('coach.links.export')}
+              onPress={openExport}
+            />
+          )}
         </BottomSheet>
       )}
     </Card>

@@ -2,22 +2,21 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listClipsLoudestFirst, summarizeSnoringByPhase } from '@/domain/snoring/snoreEvents';
+import { listClipsLoudestFirst } from '@/domain/snoring/snoreEvents';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { SessionDetail } from '@/services/history/historyService';
 
 import { SnoreClipRow } from './SnoreClipRow';
-import { PhaseLabel } from '../sleep/PhaseLabel';
+import { SnoringByPhase } from './SnoringByPhase';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
-import { Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
 
 const FEATURED_CLIP_COUNT = 3;
 
-export function SnoringCard({ session, segments, snoreEvents }: SessionDetail): ReactNode {
+export function SnoringCard(detail: SessionDetail): ReactNode {
+  const { session, snoreEvents } = detail;
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDuration } = useFormatter();
@@ -46,25 +45,12 @@ export function SnoringCard({ session, segments, snoreEvents }: SessionDetail): 
     );
   }
 
-  const formatSnoreMinutes = (minutes: number): string => formatDuration(Math.max(1, minutes));
-  const phaseSummaries = summarizeSnoringByPhase(snoreEvents, segments);
+  const duration = formatDuration(Math.max(1, session.snoreMinutes));
   const recordedEvents = listClipsLoudestFirst(snoreEvents);
   return (
-    <Card
-      title={t('snoring.titleWithDuration', { duration: formatSnoreMinutes(session.snoreMinutes) })}
-    >
-      {phaseSummaries.map(({ phase, minutes, peakDb }) => (
-        <Row key={phase} accessible justify="space-between" gap="sm">
-          <PhaseLabel phase={phase} />
-          <Text variant="caption">
-            {t('snoring.phaseSummary', {
-              duration: formatSnoreMinutes(minutes),
-              decibels: Math.round(peakDb),
-            })}
-          </Text>
-        </Row>
-      ))}
-      {phaseSummaries.length > 0 && recordedEvents.length > 0 && <Divider />}
+    <Card title={t('snoring.titleWithDuration', { duration })}>
+      <SnoringByPhase {...detail} />
+      {recordedEvents.length > 0 && <Divider />}
       {recordedEvents.slice(0, FEATURED_CLIP_COUNT).map((event) => (
         <SnoreClipRow key={event.id} event={event} timeZone={session.timeZone} />
       ))}

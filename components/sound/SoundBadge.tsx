@@ -32,7 +32,9 @@ export function SoundBadge({ track, availability, isInMix }: SoundBadgeProps): R
       return <Icon name="cloud-offline" size={ICON_SIZE} color="textMuted" />;
     if (percent !== undefined) return <ProgressRing fraction={percent / 100} size={RING_SIZE} />;
     return (
-      isStored && <Icon name="arrow-down" size={ICON_SIZE} color={isInMix ? 'text' : 'success'} />
+      isStored && (
+        <Icon name="arrow-down-circle" size={ICON_SIZE} color={isInMix ? 'text' : 'success'} />
+      )
     );
   }
 

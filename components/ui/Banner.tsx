@@ -7,9 +7,9 @@ import { colors, radii, spacing } from '@/theme';
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { InlineButton } from './InlineButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { TextButton } from './TextButton';
 
 const TONES = {
   warning: { color: 'accent', backgroundColor: colors.accentSurface },
@@ -41,7 +41,7 @@ export function Banner({
         fill
         align="flex-start"
         gap="md"
-        style={[styles.body, action && styles.bodyWithAction, onDismiss && styles.dismissibleBody]}
+        style={[styles.body, onDismiss && styles.dismissibleBody]}
       >
         <Icon name={icon} color={color} />
         <Column fill align="flex-start">
@@ -49,7 +49,7 @@ export function Banner({
           <Text variant="caption" color={color}>
             {message}
           </Text>
-          {action && <TextButton {...action} color="text" />}
+          {action && <InlineButton {...action} />}
         </Column>
       </Row>
       {onDismiss && (
@@ -63,5 +63,4 @@ const styles = StyleSheet.create({
   banner: { borderRadius: radii.medium },
   body: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   dismissibleBody: { paddingRight: 0 },
-  bodyWithAction: { paddingBottom: 0 },
 });

@@ -19,6 +19,7 @@ interface EmptyStateProps {
   message: string;
   illustration?: IllustrationName;
   action?: ButtonAction;
+  secondaryAction?: ButtonAction;
 }
 
 /** For empty, failed, offline and locked states: a picture, one sentence and one action. */
@@ -28,6 +29,7 @@ export function EmptyState({
   message,
   illustration = 'lake',
   action,
+  secondaryAction,
 }: EmptyStateProps): ReactNode {
   return (
     <Column align="center" justify="center" gap="xl" style={styles.container}>
@@ -48,6 +50,7 @@ export function EmptyState({
       {action && (
         <View style={styles.action}>
           <Button {...action} />
+          {secondaryAction && <Button variant="plain" size="small" {...secondaryAction} />}
         </View>
       )}
     </Column>
@@ -58,6 +61,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.xl },
   halo: { borderRadius: radii.pill, boxShadow: `0 0 56px ${colors.primaryGlow}` },
   image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: IMAGE_SIZE / 2 },
-  action: { minWidth: 200 },
+  action: { minWidth: 200, gap: spacing.sm },
   badge: { position: 'absolute', right: 0, bottom: 0 },
 });

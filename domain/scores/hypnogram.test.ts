@@ -1,6 +1,6 @@
 import { buildSegments } from '@/dev/testing/builders';
 
-import { buildPhaseSegments, findAwakenings } from './hypnogram';
+import { buildPhaseSegments, findAwakenings, findGaps } from './hypnogram';
 
 describe('buildPhaseSegments', () => {
   it('joins equal epochs and leaves a hole at a gap', () => {
@@ -39,5 +39,21 @@ describe('findAwakenings', () => {
 
   it('finds none in a night without sleep', () => {
     expect(findAwakenings(buildSegments([['awake', 30]]))).toEqual([]);
+  });
+});
+
+describe('findGaps', () => {
+  it('finds the epochs without a phase, also at either end', () => {
+    const segments = buildPhaseSegments(0, [null, 'light', null, null, 'deep', null]);
+
+    expect(findGaps({ start: 0, end: 180_000 }, segments)).toEqual([
+      { start: 0, end: 30_000 },
+      { start: 60_000, end: 120_000 },
+      { start: 150_000, end: 180_000 },
+    ]);
+  });
+
+  it('ignores an incomplete last epoch', () => {
+    expect(findGaps({ start: 0, end: 59_000 }, buildPhaseSegments(0, ['light']))).toEqual([]);
   });
 });

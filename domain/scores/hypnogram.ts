@@ -1,6 +1,6 @@
 import { EPOCH_MS, type Phase } from '@/types/epoch';
 import type { EndedSession, PhaseMinutes, PhaseSegment } from '@/types/sleep';
-import type { Timestamp } from '@/types/time';
+import type { TimeInterval, Timestamp } from '@/types/time';
 
 import { getDurationMinutes } from '../time/interval';
 
@@ -44,4 +44,11 @@ export function findAwakenings(segments: PhaseSegment[]): PhaseSegment[] {
     .slice(segments.findIndex(isAsleep), segments.findLastIndex(isAsleep))
     .filter((segment) => !isAsleep(segment))
     .filter((segment) => getDurationMinutes(segment) >= MIN_AWAKENING_MINUTES);
+}
+
+/** The stretches of `night` without a phase, apart from the seconds after its last whole epoch. */
+export function findGaps(night: TimeInterval, segments: PhaseSegment[]): TimeInterval[] {
+  return [night.start, ...segments.map(({ end }) => end)]
+    .map((start, index) => ({ start, end: segments[index]?.start ?? night.end }))
+    .filter(({ start, end }) => end - start >= EPOCH_MS);
 }

@@ -6,6 +6,7 @@ import { RESOURCES } from '@/i18n/resources';
 
 import { emulateFontScale } from './emulateFontScale';
 import { test as phoneTest } from '../support/fixtures';
+import { waitUntilIdle } from '../support/waitUntilIdle';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const SETTLE_MS = 600;
@@ -34,6 +35,8 @@ export const test = phoneTest.extend<CaptureFixtures>({
     await runTest(async (name, options) => {
       await page.setViewportSize({ ...viewport, ...options });
       await page.waitForTimeout(SETTLE_MS);
+      // Charts draw one layout pass after their card.
+      await waitUntilIdle(page);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
         style: '[aria-label="Dev menu"] { display: none }',

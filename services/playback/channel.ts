@@ -92,6 +92,8 @@ export function createChannel(
     seekTo,
     showOnLockScreen: player.showOnLockScreen,
     replaceSource(nextSource) {
+      // Replacing pauses a playing player, which must not count as a pause by the user.
+      wasPlaying = false;
       player.replaceSource(nextSource);
       appliedGain = null;
     },

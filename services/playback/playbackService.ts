@@ -4,7 +4,7 @@ import type { PlaybackProgressStore } from '@/stores/playbackProgressStore';
 import type { PlaybackStore } from '@/stores/playbackStore';
 import type { TrackingStore } from '@/stores/trackingStore';
 import type { CatalogTrack, MediaOutcome } from '@/types/media';
-import type { TimerSetting, VoiceChoice } from '@/types/playback';
+import type { SkipDirection, TimerSetting, VoiceChoice } from '@/types/playback';
 import type { Timestamp } from '@/types/time';
 
 import { createBackgroundSound } from './backgroundSound';
@@ -38,6 +38,8 @@ export interface PlaybackService extends MixControls {
   stop(): void;
   seekTo(positionSec: number): void;
   skipBy(offsetSec: number): void;
+  /** Moves to the nearest playable piece of the collection. The timer keeps running. */
+  skipPiece(direction: SkipDirection): Promise<MediaOutcome>;
   /** Restarts the countdown at full volume. */
   setTimer(timer: TimerSetting): void;
   setBackgroundSound(trackId: string | null): void;
@@ -146,6 +148,7 @@ export function createPlaybackService(dependencies: Dependencies): PlaybackServi
     pause: transport.pause,
     suspend: transport.releaseChannels,
     seekTo: trackPlayback.seekTo,
+    skipPiece: trackPlayback.skipPiece,
     skipBy: (offsetSec) => trackPlayback.seekTo(progressStore.getState().positionSec + offsetSec),
     setBackgroundSound: backgroundSound.select,
     setBackgroundVolume: backgroundSound.setVolume,

@@ -137,6 +137,33 @@ test('music continues with the next playable piece of its collection', async () 
   expect(getPlayerPositionSec(app)).toBe(5);
 });
 
+test.each([
+  ['forward', 'piece-1', 'piece-3'],
+  ['forward', 'piece-3', 'piece-1'],
+  ['back', 'piece-3', 'piece-1'],
+])(
+  'skipping %s from %s passes the locked piece and plays %s',
+  async (direction, trackId, expectedId) => {
+    const app = await playTrack(trackId);
+
+    await app.playback.skipPiece(direction);
+    await app.advanceSec(5);
+
+    expect(getActiveTrack(app).track.id).toBe(expectedId);
+    expect(getPlayerPositionSec(app)).toBe(5);
+  },
+);
+
+test('a 15-minute timer is half faded at 14:30 although a piece was skipped', async () => {
+  const app = await playTrack('piece-1', 15);
+  await app.advanceSec(600);
+
+  await app.playback.skipPiece('forward');
+  await app.advanceSec(270);
+
+  expect(app.listAudibleVolumes()).toEqual([50]);
+});
+
 test('a collection continues after a change of language', async () => {
   const app = await playTrack('piece-1');
 

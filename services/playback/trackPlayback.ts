@@ -1,11 +1,11 @@
 import { isNarrated } from '@/domain/catalog/tracks';
-import { listFollowingPieces } from '@/domain/playback/continuation';
+import { listFollowingPieces, listSkipTargets } from '@/domain/playback/continuation';
 import { i18n } from '@/i18n';
 import type { DownloadStore } from '@/stores/downloadStore';
 import type { CatalogTrack, MediaOutcome } from '@/types/media';
 import type { PlayerStatus } from '@/types/platform/audio';
 import type { Clock } from '@/types/platform/system';
-import type { ActiveTrack } from '@/types/playback';
+import type { ActiveTrack, SkipDirection } from '@/types/playback';
 import type { Timestamp } from '@/types/time';
 import { clamp } from '@/utils/clamp';
 
@@ -36,6 +36,7 @@ interface TrackPlayback {
   unload(): void;
   resume(activeTrack: ActiveTrack): Promise<MediaOutcome>;
   seekTo(positionSec: number): void;
+  skipPiece(direction: SkipDirection): Promise<MediaOutcome>;
   handleFadeEnd(): void;
   handleSleepOnset(time: Timestamp): void;
 }
@@ -50,6 +51,8 @@ export function createTrackPlayback(
   let bookmark: Bookmark | null = null;
 
   const getActiveTrack = (): ActiveTrack | null => playbackStore.getState().activeTrack;
+  const isPlayable = (track: CatalogTrack): boolean =>
+    catalog.getAvailability(track) === 'playable';
   const hasFinished = (): boolean => getActiveTrack()?.status === 'finished';
 
   function setStatus(status: ActiveTrack['status']): void {
@@ -66,7 +69,7 @@ export function createTrackPlayback(
   function handleFinish(track: CatalogTrack): void {
     const { timer } = playbackStore.getState();
     const nextPiece = listFollowingPieces(track, catalog.store.getState().tracks, timer).find(
-      (piece) => catalog.getAvailability(piece) === 'playable',
+      isPlayable,
     );
     if (nextPiece) return void loadAt(nextPiece, 0);
     bookmark?.recordCompletion();
@@ -166,6 +169,14 @@ export function createTrackPlayback(
       const positionSec = clamp(targetSec, 0, lastSec);
       bookmark?.recordPosition(positionSec);
       moveTo(positionSec);
+    },
+    async skipPiece(direction) {
+      const track = getActiveTrack()?.track;
+      if (!track || runningLoad) return 'cancelled';
+      const piece = listSkipTargets(track, catalog.store.getState().tracks, direction).find(
+        isPlayable,
+      );
+      return piece ? loadAt(piece, 0) : (catalog.findRefusal(track.id) ?? 'failed');
     },
     handleFadeEnd() {
       if (bookmark && !hasFinished()) moveTo(bookmark.getPositionSec());

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SessionLoader } from '@/components/sleep/SessionLoader';
 import { SnoreClipRow } from '@/components/snoring/SnoreClipRow';
-import { Card } from '@/components/ui/Card';
+import { SnoreTimelineCard } from '@/components/snoring/SnoreTimelineCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -17,17 +18,20 @@ export default function SnoreClipsScreen(): ReactNode {
   const contentPadding = useContentPadding();
   return (
     <SessionLoader>
-      {({ session, snoreEvents }) => (
+      {(detail) => (
         <Screen isScrollable={false} header={<ScreenHeader title={t('snoring.clips.title')} />}>
           <FlashList
-            data={snoreEvents.filter(hasClip)}
+            data={detail.snoreEvents.filter(hasClip)}
             keyExtractor={(event) => event.id}
             contentContainerStyle={contentPadding}
             renderItem={({ item }) => (
-              <Card style={{ marginBottom: spacing.sm, paddingVertical: spacing.md }}>
-                <SnoreClipRow event={item} timeZone={session.timeZone} />
-              </Card>
+              <View style={{ paddingVertical: spacing.sm }}>
+                <SnoreClipRow event={item} timeZone={detail.session.timeZone} />
+              </View>
             )}
+            ListHeaderComponent={
+              detail.snoreEvents.some(hasClip) ? <SnoreTimelineCard {...detail} /> : null
+            }
             ListEmptyComponent={
               <EmptyState
                 icon="mic"

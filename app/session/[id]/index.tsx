@@ -19,13 +19,16 @@ export default function SessionDetailScreen(): ReactNode {
       {(detail) => (
         <Screen header={<SessionHeader session={detail.session} />}>
           <ScoreSummary session={detail.session} />
+          {detail.session.apneaRisk === 'elevated' && <ApneaRiskCard session={detail.session} />}
           <SessionNote session={detail.session} />
           <HypnogramCard {...detail} />
           <NightFacts session={detail.session} />
           {detail.session.source === 'tracked' && (
             <>
               <SnoringCard {...detail} />
-              <ApneaRiskCard session={detail.session} />
+              {detail.session.apneaRisk !== 'elevated' && (
+                <ApneaRiskCard session={detail.session} />
+              )}
               <RoomNoiseCard {...detail} />
             </>
           )}
