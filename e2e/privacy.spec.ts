@@ -79,3 +79,19 @@ test('"Delete all data" asks first, erases everything and returns to Onboarding'
     await phone.pressButton(label);
   await expect(page.getByText('No nights yet')).toBeVisible();
 });
+
+test.describe('with taps 150 ms apart', () => {
+  test.use({ tapIntervalMs: 150 });
+
+  test('a double tap on "Delete all data" does not confirm it', async ({ page, phone }) => {
+    await phone.launch('/settings');
+
+    for (const name of ['Delete all data', 'Delete everything'])
+      await page
+        .getByRole('button', { name })
+        .dispatchEvent('click', { clientX: 190, clientY: 740 });
+    await phone.pressButton('Cancel');
+
+    await expect(page.getByText('Paid through 8 Jan 2039')).toBeVisible();
+  });
+});

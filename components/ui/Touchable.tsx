@@ -1,7 +1,15 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useId, type ReactNode } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useHaptics } from '@/hooks/useHaptics';
+
+import { acceptTap } from './doubleTap';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -13,8 +21,11 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** The base of every control: a button role, with pressed and disabled states. */
 export function Touchable({ style, hasHaptics, onPress, ...props }: TouchableProps): ReactNode {
   const playHaptic = useHaptics();
+  const controlId = useId();
 
-  function handlePress(): void {
+  function handlePress({ nativeEvent, timeStamp }: GestureResponderEvent): void {
+    const tap = { controlId, timeMs: timeStamp, x: nativeEvent.pageX, y: nativeEvent.pageY };
+    if (!acceptTap(tap)) return;
     if (hasHaptics) playHaptic('selection');
     onPress();
   }

@@ -16,9 +16,21 @@ async function deleteDatabase(page: Page) {
   await session.detach();
 }
 
-export const test = baseTest.extend<{ phone: Phone }>({
-  async phone({ page }, runTest) {
+/** Dates the taps without waiting. At Playwright's pace, the app would see stray double taps. */
+function setTapInterval(page: Page, tapIntervalMs: number) {
+  return page.addInitScript((intervalMs) => {
+    let timeMs = 0;
+    const setTimeStamp = (event) =>
+      Object.defineProperty(event, 'timeStamp', { value: (timeMs += intervalMs) });
+    addEventListener('click', setTimeStamp, { capture: true });
+  }, tapIntervalMs);
+}
+
+export const test = baseTest.extend<{ phone: Phone; tapIntervalMs: number }>({
+  tapIntervalMs: [1000, { option: true }],
+  async phone({ page, tapIntervalMs }, runTest) {
     await deleteDatabase(page);
+    await setTapInterval(page, tapIntervalMs);
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await page.addInitScript(
