@@ -1,3 +1,4 @@
+import type { SessionWithSegments } from '@/domain/scores/hypnogram';
 import type { SqlValue } from '@/types/platform/storage';
 import type { CheckIn, EndedSession, PhaseSegment, SleepSession } from '@/types/sleep';
 import type { DateRange, LocalDate } from '@/types/time';
@@ -81,6 +82,8 @@ export interface SessionRepository {
   /** Newest first. */
   listLatestFinished(lastDate: LocalDate, count: number): Promise<EndedSession[]>;
   listSegments(sessionId: string): Promise<PhaseSegment[]>;
+  /** Takes one query, however many sessions there are. */
+  attachSegments(sessions: EndedSession[]): Promise<SessionWithSegments[]>;
 }
 
 function decodeSession(row: SessionRow): SleepSession {
@@ -163,5 +166,17 @@ export function createSessionRepository(database: Database): SessionRepository {
         'SELECT start, end, phase FROM phaseSegments WHERE sessionId = ? ORDER BY start',
         [sessionId],
       ),
+    async attachSegments(sessions) {
+      const rows = await database.query<PhaseSegment & { sessionIndex: number }>(
+        `SELECT ids.key AS sessionIndex, start, end, phase
+         FROM json_each(?) AS ids CROSS JOIN phaseSegments ON sessionId = ids.value ORDER BY start`,
+        [JSON.stringify(sessions.map(({ id }) => id))],
+      );
+      const results = sessions.map((session): SessionWithSegments => ({ session, segments: [] }));
+      for (const { sessionIndex, start, end, phase } of rows) {
+        results[sessionIndex].segments.push({ start, end, phase });
+      }
+      return results;
+    },
   };
 }

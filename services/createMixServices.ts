@@ -27,6 +27,7 @@ export async function createMixServices(
   const sessionSound = createSessionSoundService({ ...services, mixes });
   onDispose(
     startMixTriggers({
+      localeStore: services.locale.store,
       logger: platform.logger,
       mixes,
       playback,

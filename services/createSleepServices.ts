@@ -31,11 +31,12 @@ export interface SleepServices {
 }
 
 export async function createSleepServices(core: CoreServices): Promise<SleepServices> {
-  const { platform, database, locale, profile, previewPlayer, onDispose } = core;
+  const { platform, database, locale, profile, previewPlayer, sessionSetupStore, onDispose } = core;
   const dependencies = {
     ...platform,
     profile,
     previewPlayer,
+    sessionSetupStore,
     clipFiles: createClipFiles(platform),
     alarmRepository: createAlarmRepository(database),
     epochRepository: createEpochRepository(database),

@@ -9,7 +9,7 @@ import { getMinutesUntil, toMinuteOfDay } from '../time/timeOfDay';
 import { getMinuteOfDay } from '../time/zonedTime';
 
 const MAX_NAP_MINUTES = 180;
-const MAX_GAP_MINUTES = 60;
+export const MAX_GAP_MINUTES = 60;
 /** The longest time out of bed between two sessions of one night. */
 const MAX_SPLIT_MINUTES = 240;
 
@@ -41,6 +41,10 @@ export function isNap(session: EndedSession, schedule: SleepSchedule): boolean {
   return getMinutesUntil(wakeMinute, startMinute) + durationMinutes <= daytimeMinutes;
 }
 
+export function sumAsleepMinutes(sessions: EndedSession[]): number {
+  return sum(sessions.map((session) => session.asleepMinutes));
+}
+
 function selectNightSessions(sessions: EndedSession[], mainSession: EndedSession): EndedSession[] {
   const adjoinsNext = (index: number): boolean =>
     getDurationMinutes({ start: sessions[index].end, end: sessions[index + 1].start }) <=
@@ -68,7 +72,7 @@ function buildSleepDay(sessions: EndedSession[], schedule: SleepSchedule): Sleep
     sessions,
     nightSessions,
     mainSession,
-    asleepMinutes: sum(sessions.map((session) => session.asleepMinutes)),
+    asleepMinutes: sumAsleepMinutes(sessions),
     bedtimeMinute: getMinuteOfDay(firstSession.start, firstSession.timeZone),
     wakeMinute: getMinuteOfDay(lastSession.end, lastSession.timeZone),
     isComplete: !isInterrupted && gapMinutes <= MAX_GAP_MINUTES,

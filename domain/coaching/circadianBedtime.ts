@@ -3,10 +3,15 @@ import { mean } from 'simple-statistics';
 import type { SleepSchedule } from '@/types/profile';
 import { clamp } from '@/utils/clamp';
 
-import { getMidSleepMinute, summarizeNights } from '../analytics/nightStatistics';
+import { getMidSleepMinute } from '../analytics/nightStatistics';
 import type { SleepDay } from '../analytics/sleepDays';
 import { BASELINE_NIGHT_COUNT } from '../scores/sleepDebt';
-import { getCircularDifference, getMinutesUntil, toMinuteOfDay } from '../time/timeOfDay';
+import {
+  computeCircularMedian,
+  getCircularDifference,
+  getMinutesUntil,
+  toMinuteOfDay,
+} from '../time/timeOfDay';
 
 export const MAX_SHIFT_MINUTES = 30;
 const RECENT_NIGHT_COUNT = 7;
@@ -55,17 +60,18 @@ function getScheduledRhythm({ goalHours, targetBedtime, targetWake }: SleepSched
 }
 
 function measureRhythm(nights: SleepDay[], goalHours: number): SleepRhythm | null {
-  const summary = summarizeNights(nights);
-  if (summary === null || summary.nightCount < BASELINE_NIGHT_COUNT) return null;
+  if (nights.length < BASELINE_NIGHT_COUNT) return null;
+  const bedtimeMinute = computeCircularMedian(nights.map((night) => night.bedtimeMinute));
+  const midSleepMinute = computeCircularMedian(nights.map(getMidSleepMinute));
   const awakeMinutes = mean(
     nights.map(({ mainSession }) => mainSession.inBedMinutes - mainSession.asleepMinutes),
   );
   const inBedMinutes =
     goalHours * 60 + roundToStep(clamp(awakeMinutes, 0, MAX_AWAKE_ALLOWANCE_MINUTES));
   return {
-    usualBedtimeMinute: roundToStep(summary.bedtimeMinute),
-    midSleepMinute: roundToStep(summary.midSleepMinute),
-    naturalBedtimeMinute: roundToStep(summary.midSleepMinute - inBedMinutes / 2),
+    usualBedtimeMinute: roundToStep(bedtimeMinute),
+    midSleepMinute: roundToStep(midSleepMinute),
+    naturalBedtimeMinute: roundToStep(midSleepMinute - inBedMinutes / 2),
     inBedMinutes,
   };
 }

@@ -42,6 +42,12 @@ describe('planTonight', () => {
     });
   });
 
+  it('moves bedtime earlier, not later, after one very late night', () => {
+    expect(buildPlan([...repeatNight(3), { bedtime: '03:00' }])).toMatchObject({
+      bedtime: '22:30',
+    });
+  });
+
   it('moves a late sleeper 30 minutes toward the wake time', () => {
     expect(buildPlan(repeatNight(5, { bedtime: '01:00', wakeTime: '09:00' }))).toMatchObject({
       bedtime: '00:30',

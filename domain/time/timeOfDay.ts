@@ -1,5 +1,5 @@
 import { LocalTime } from '@js-joda/core';
-import { rootMeanSquare, sum } from 'simple-statistics';
+import { median, rootMeanSquare, sum } from 'simple-statistics';
 
 import type { TimeOfDay } from '@/types/time';
 
@@ -37,4 +37,11 @@ export function computeCircularMean(minutes: number[]): number {
 export function computeCircularDeviation(minutes: number[]): number {
   const meanMinute = computeCircularMean(minutes);
   return rootMeanSquare(minutes.map((minute) => getCircularDifference(meanMinute, minute)));
+}
+
+/** Unlike the mean, it is not moved by one unusual time. */
+export function computeCircularMedian(minutes: number[]): number {
+  const meanMinute = computeCircularMean(minutes);
+  const offsets = minutes.map((minute) => getCircularDifference(meanMinute, minute));
+  return getMinutesUntil(0, meanMinute + median(offsets));
 }

@@ -3,7 +3,6 @@ import { summarizeSleep } from '@/domain/export/reportSummary';
 import { buildSessionCsv } from '@/domain/export/sessionCsv';
 import { buildSleepDiary, type DiaryRow } from '@/domain/export/sleepDiary';
 import { buildSleepReport, getUsualWakeMinute } from '@/domain/export/sleepReport';
-import type { SessionWithSegments } from '@/domain/scores/hypnogram';
 import { getLocalDate } from '@/domain/time/zonedTime';
 import type { LocaleStore } from '@/stores/localeStore';
 import type { ExportRequest } from '@/types/export';
@@ -40,22 +39,13 @@ export interface ExportContent {
 export function createExportContent(dependencies: Dependencies): ExportContent {
   const { clock, history, localeStore, profile } = dependencies;
 
-  function loadSegments(sessions: EndedSession[]): Promise<SessionWithSegments[]> {
-    return Promise.all(
-      sessions.map(async (session) => ({
-        session,
-        segments: await history.listSegments(session.id),
-      })),
-    );
-  }
-
   return {
     async loadPreview(range) {
       const schedule = profile.getProfile();
       const sessions = await history.listSessions(range);
       const days = groupSleepDays(sessions, schedule);
       const sleep = summarizeSleep(days);
-      const latestSessions = await loadSegments(sessions.slice(-PREVIEW_ROW_COUNT));
+      const latestSessions = await history.attachSegments(sessions.slice(-PREVIEW_ROW_COUNT));
       const { rows } = buildSleepDiary(latestSessions, getUsualWakeMinute(sleep, schedule));
       return {
         sessionCount: sessions.length,
@@ -69,7 +59,7 @@ export function createExportContent(dependencies: Dependencies): ExportContent {
       return buildSessionCsv(sessions, profile.getProfile(), usesDecimalComma);
     },
     async buildReportHtml(sessions, { patientName, range }) {
-      const report = buildSleepReport(await loadSegments(sessions), profile.getProfile());
+      const report = buildSleepReport(await history.attachSegments(sessions), profile.getProfile());
       const today = getLocalDate(clock.getTime(), clock.getTimeZone());
       return renderReportHtml(report, { patientName, range, today }, localeStore.getState());
     },

@@ -109,6 +109,15 @@ describe('findLastNight', () => {
     });
   });
 
+  it('leaves the day’s nap out of the time asleep', async () => {
+    const nap = buildSleepSession({ start: '2025-03-10T14:00Z', end: '2025-03-10T14:30Z' });
+    await app.history.addSession({ ...nap, id: 'nap' }, []);
+
+    expect(await app.history.findLastNight('2025-03-10', FREE_LIMITS)).toMatchObject({
+      asleepMinutes: 480,
+    });
+  });
+
   it('returns null for a night older than the free history', async () => {
     expect(await app.history.findLastNight('2025-03-24', FREE_LIMITS)).toBeNull();
   });

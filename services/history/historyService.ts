@@ -1,7 +1,7 @@
 import type { EpochRepository } from '@/database/epochRepository';
 import type { SessionRepository } from '@/database/sessionRepository';
 import type { SnoreRepository } from '@/database/snoreRepository';
-import { groupSleepDays, type SleepDay } from '@/domain/analytics/sleepDays';
+import { groupSleepDays, sumAsleepMinutes, type SleepDay } from '@/domain/analytics/sleepDays';
 import { isDateLocked, type Limits } from '@/domain/entitlement/limits';
 import { isDuplicate } from '@/domain/health/duplicates';
 import { scoreSessionConsistency } from '@/domain/scores/consistency';
@@ -62,6 +62,7 @@ export interface HistoryService {
   listSessions(range: DateRange): Promise<EndedSession[]>;
   listSleepDays(range: DateRange): Promise<SleepDay[]>;
   listSegments(sessionId: string): Promise<PhaseSegment[]>;
+  attachSegments(sessions: EndedSession[]): Promise<SessionWithSegments[]>;
   listSnoreEvents(range: DateRange): Promise<SnoreEvent[]>;
   /** Stores a tracked, manual or imported session, and gives it its consistency score. */
   addSession(session: EndedSession, segments: PhaseSegment[]): Promise<void>;
@@ -123,7 +124,11 @@ export function createHistoryService(dependencies: Dependencies): HistoryService
     const day = await findLatestSleepDay(addDays(today, 1));
     if (day === null || isDateLocked(day.date, today, limits)) return null;
     const segments = await sessionRepository.listSegments(day.mainSession.id);
-    return { session: day.mainSession, asleepMinutes: day.asleepMinutes, segments };
+    return {
+      session: day.mainSession,
+      asleepMinutes: sumAsleepMinutes(day.nightSessions),
+      segments,
+    };
   }
 
   return {
@@ -146,6 +151,7 @@ export function createHistoryService(dependencies: Dependencies): HistoryService
     listSleepDays: async (range) =>
       groupSleepDays(await sessionRepository.listFinished(range), profile.getProfile()),
     listSegments: sessionRepository.listSegments,
+    attachSegments: sessionRepository.attachSegments,
     listSnoreEvents: snoreRepository.listEventsInRange,
     addSession: (session, segments) => addSessions([{ session, segments }]),
     addSessions,

@@ -39,7 +39,10 @@ export function createNoticeService({
   }
 
   return {
-    addNoticesForSession(session) {
+    async addNoticesForSession(session) {
+      // These give a time without a date, so a later session outdates them.
+      await noticeRepository.delete('interrupted');
+      await noticeRepository.delete('stoppedAutomatically');
       const types: Notice['type'][] = [];
       if (session.isInterrupted) types.push('interrupted');
       if (session.end >= getLatestEnd(session)) types.push('stoppedAutomatically');

@@ -26,6 +26,16 @@ it('keeps tracking after the timer has stopped the mix', async () => {
   expect(app.tracking.store.getState().session.id).toBe(sessionId);
 });
 
+it('shows a starter mix in Session Setup in a new language', async () => {
+  app.sessionSetupStore.setState({
+    sound: { type: 'mix', id: 'cabinInTheRain', title: 'Cabin in the rain' },
+  });
+
+  await app.locale.applyLanguage('de');
+
+  expect(app.sessionSetupStore.getState().sound.title).toBe('Hütte im Regen');
+});
+
 it('shows a renamed mix in Session Setup', async () => {
   await app.mixes.updateMix(mix.id, { name: 'Calm' });
 

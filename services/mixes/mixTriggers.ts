@@ -1,3 +1,4 @@
+import type { LocaleStore } from '@/stores/localeStore';
 import type { SessionSetupStore } from '@/stores/sessionSetupStore';
 import type { TrackingStore } from '@/stores/trackingStore';
 import type { Logger, Unsubscribe } from '@/types/platform/system';
@@ -7,6 +8,7 @@ import type { SessionSoundService } from './sessionSoundService';
 import type { PlaybackService } from '../playback/playbackService';
 
 interface Dependencies {
+  localeStore: LocaleStore;
   logger: Logger;
   mixes: MixService;
   playback: PlaybackService;
@@ -17,7 +19,8 @@ interface Dependencies {
 
 /** Plays the chosen sound when a night starts, and passes renames and deletions of mixes on. */
 export function startMixTriggers(dependencies: Dependencies): Unsubscribe {
-  const { logger, playback, sessionSetupStore, sessionSound, trackingStore } = dependencies;
+  const { localeStore, logger, playback, sessionSetupStore, sessionSound, trackingStore } =
+    dependencies;
   const { store: mixStore, findMix } = dependencies.mixes;
 
   /** The Tracking screen reports a refusal, as no paywall or sign-in can open during a night. */
@@ -46,6 +49,9 @@ export function startMixTriggers(dependencies: Dependencies): Unsubscribe {
   const subscriptions = [
     mixStore.subscribe(updateSessionSound),
     mixStore.subscribe(updatePlayingLabel),
+    // The names of the starter mixes follow the language.
+    localeStore.subscribe(updateSessionSound),
+    localeStore.subscribe(updatePlayingLabel),
     trackingStore.subscribe(({ session }, previous) => {
       if (session && !previous.session) playSessionSound();
     }),

@@ -4,7 +4,7 @@ import type {
   DetectedBreathingPause,
   DetectedSnoreEvent,
 } from '@/domain/snoring/detector/snoreDetector';
-import { listClipsLoudestFirst } from '@/domain/snoring/snoreEvents';
+import { hasClip, listClipsLoudestFirst } from '@/domain/snoring/snoreEvents';
 import { SECOND_MS } from '@/domain/time/units';
 import { AUDIO_SAMPLE_RATE_HZ } from '@/types/epoch';
 import type { PlatformServices } from '@/types/platform';
@@ -41,10 +41,11 @@ export function createSnoreArchive(dependencies: Dependencies): SnoreArchive {
   const { createUuid, logger, snoreRepository, clipFiles } = dependencies;
 
   async function deleteClips(events: SnoreEvent[]): Promise<void> {
-    for (const { clip } of events) {
-      if (clip) await clipFiles.delete(clip.fileName);
+    // One at a time, so that a killed process leaves at most one row without its file.
+    for (const event of events.filter(hasClip)) {
+      await clipFiles.delete(event.clip.fileName);
+      await snoreRepository.saveEvents([{ ...event, clip: null }]);
     }
-    await snoreRepository.saveEvents(events.map((event) => ({ ...event, clip: null })));
   }
 
   async function saveEventWithClip(event: SnoreEvent, samples: Int16Array): Promise<boolean> {

@@ -26,6 +26,28 @@ it('tells the user about the interruption', async () => {
   expect(await app.notices.listNotices()).toMatchObject([{ type: 'interrupted' }]);
 });
 
+it('withdraws the interruption’s notice after a later session', async () => {
+  const { app } = await killAfter(MINUTE_MS);
+
+  await app.startNight();
+  await app.tracking.stopSession();
+
+  expect(await app.notices.listNotices()).toEqual([]);
+});
+
+it('a night is whole if the process is killed while its alarm rings', async () => {
+  const app = await launchTestApp({ time: '2025-03-11T06:35Z' });
+  const sessionId = await app.startNight({ smartWindowMin: 0 });
+  await app.advanceTo('07:01');
+
+  const { history } = await app.relaunch();
+
+  expect(await history.findSession(sessionId)).toMatchObject({
+    state: 'finished',
+    isInterrupted: false,
+  });
+});
+
 it.each([
   [0, 0],
   [29, 0],

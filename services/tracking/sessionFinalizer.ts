@@ -1,17 +1,24 @@
+import type { AlarmRepository } from '@/database/alarmRepository';
 import type { EpochRepository } from '@/database/epochRepository';
 import type { SessionRepository } from '@/database/sessionRepository';
 import type { SnoreRepository } from '@/database/snoreRepository';
 import { scoreNight } from '@/domain/scores/scoreNight';
 import { endSession, getLatestEnd } from '@/domain/tracking/sessionLifecycle';
+import type { SessionSetupStore } from '@/stores/sessionSetupStore';
 import { EPOCH_MS } from '@/types/epoch';
 import type { SleepSession } from '@/types/sleep';
 import type { Timestamp } from '@/types/time';
 import { clamp } from '@/utils/clamp';
 
+import { restoreAlarmAfterNap } from './napAlarm';
 import type { HistoryService } from '../history/historyService';
 import type { NoticeService } from '../history/noticeService';
+import type { ProfileService } from '../profile/profileService';
 
 interface Dependencies {
+  profile: ProfileService;
+  sessionSetupStore: SessionSetupStore;
+  alarmRepository: AlarmRepository;
   sessionRepository: SessionRepository;
   epochRepository: EpochRepository;
   snoreRepository: SnoreRepository;
@@ -45,13 +52,19 @@ export function createSessionFinalizer(dependencies: Dependencies): SessionFinal
     const endedSession = endSession({ ...session, ...measurements }, end);
     await notices.addNoticesForSession(endedSession);
     await history.addSession(endedSession, segments);
+    await restoreAlarmAfterNap(dependencies, endedSession);
   }
 
   return {
     finalizeSession,
     async finalizeInterruptedSession() {
       const session = await sessionRepository.findRecording();
-      if (session) await finalizeSession({ ...session, isInterrupted: true }, session.start);
+      if (session === null) return;
+      // A night that reached its alarm is whole.
+      const alarm = await dependencies.alarmRepository.find();
+      const hasRung =
+        alarm?.sessionId === session.id && (alarm.ringingSince !== null || alarm.snoozeCount > 0);
+      await finalizeSession({ ...session, isInterrupted: !hasRung }, session.start);
     },
   };
 }
