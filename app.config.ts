@@ -72,7 +72,7 @@ const config: ExpoConfig = {
   },
   // react-native-health-connect's plugin is omitted: modules/health-rationale handles its intents.
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-asset',
     'expo-font',
     'expo-image',

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { EmptyLibrary } from '@/components/library/EmptyLibrary';
 import { SeriesHeader } from '@/components/library/SeriesHeader';
@@ -15,12 +16,21 @@ import { useFavoriteTracks, useLanguageFilter } from '@/hooks/useLibrary';
 import { useTrackText } from '@/hooks/useTrackText';
 import { LIBRARY_KINDS, type CollectionFilter } from '@/types/library';
 
+/** A malformed link opens the stories. */
+const filterSchema: z.ZodType<CollectionFilter> = z
+  .object({
+    kind: z.enum(LIBRARY_KINDS).default('story'),
+    category: z.string().optional(),
+    series: z.string().optional(),
+    favorites: z.literal('true').optional(),
+  })
+  .catch({ kind: 'story' });
+
 export default function CollectionScreen(): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { formatCategory, describeTrack, describePiece } = useTrackText();
-  const { category, series, favorites, ...params } = useLocalSearchParams<CollectionFilter>();
-  const kind = LIBRARY_KINDS.find((candidate) => candidate === params.kind) ?? 'story';
+  const { kind, category, series, favorites } = filterSchema.parse(useLocalSearchParams());
   const catalogTracks = useCatalog((state) => state.tracks);
   const favoriteTracks = useFavoriteTracks(kind);
   const language = useLanguageFilter();

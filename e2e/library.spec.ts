@@ -95,6 +95,18 @@ test('going back from a story’s collection returns to the Library', async ({ p
   await expect(page).toHaveURL('/library');
 });
 
+test('a collection link with a repeated parameter lists the stories', async ({ page, phone }) => {
+  await phone.launch('/collection?category=a&category=b');
+
+  await expect(findHeading(page, 'Stories')).toBeVisible();
+});
+
+test('the router’s sitemap is not a screen', async ({ page, phone }) => {
+  await phone.launch('/_sitemap');
+
+  await expect(findHeading(page, 'Nothing here')).toBeVisible();
+});
+
 test('a stopped server leaves a retry that restores the catalog', async ({ page, phone }) => {
   await page.route('**/tracks', (route) => route.abort());
   await phone.launch('/library');

@@ -75,5 +75,5 @@ test('a night without motion samples reports the gap', async ({ page, phone }) =
   await phone.advanceMinutes(30);
   await finishNight(page, phone);
 
-  await expect(page.getByText('The sensor gave no data for')).toBeVisible();
+  await expect(page.getByText('Sleep couldn’t be measured for')).toBeVisible();
 });

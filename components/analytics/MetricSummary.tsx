@@ -27,7 +27,9 @@ export function MetricSummary({
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant={size}>{formatValue(metric.value)}</Text>
+      <Text variant={size} numberOfLines={1} adjustsFontSizeToFit>
+        {formatValue(metric.value)}
+      </Text>
       <MetricChange metric={metric} unit={unit} />
     </Column>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPhaseMinutes } from '@/domain/analytics/nightStatistics';
-import type { SleepDay } from '@/domain/analytics/sleepDays';
+import { sumAsleepMinutes, type SleepDay } from '@/domain/analytics/sleepDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenSession } from '@/hooks/useOpenSession';
 import type { PhaseSegment } from '@/types/sleep';
@@ -30,6 +30,7 @@ export function NightCard({ day, segments }: NightCardProps): ReactNode {
   const { formatDuration, formatMinuteOfDay } = useFormatter();
   const openSession = useOpenSession();
   const { asleepMinutes, mainSession: session } = day;
+  const otherMinutes = asleepMinutes - sumAsleepMinutes(day.nightSessions);
   const phaseMinutes = getPhaseMinutes(day);
   return (
     <Card
@@ -44,6 +45,11 @@ export function NightCard({ day, segments }: NightCardProps): ReactNode {
           <GoalProgress asleepMinutes={asleepMinutes} />
         </Column>
       </Row>
+      {otherMinutes > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t('analytics.night.otherSleep', { duration: formatDuration(otherMinutes) })}
+        </Text>
+      )}
       {segments.length > 0 && (
         <PhaseChart
           interval={{ start: segments[0].start, end: segments[segments.length - 1].end }}

@@ -45,7 +45,9 @@ export function ScoreTab({ metric, unit, isSelected, onPress }: ScoreTabProps): 
 
 const styles = StyleSheet.create({
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     paddingVertical: spacing.sm,
     borderRadius: radii.medium,

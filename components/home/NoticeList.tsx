@@ -29,10 +29,9 @@ export function NoticeList(): ReactNode {
         dayCount: APNEA_HISTORY_DAY_COUNT,
       });
     }
-    return t(`home.notices.${type}.message`, {
-      time: formatTime(session.end, session.timeZone),
-      hours: MAX_SESSION_HOURS,
-    });
+    const time = formatTime(session.end, session.timeZone);
+    if (session.state === 'aborted') return t('home.notices.interrupted.tooShort', { time });
+    return t(`home.notices.${type}.message`, { time, hours: MAX_SESSION_HOURS });
   }
 
   return query.data?.map((notice) => (

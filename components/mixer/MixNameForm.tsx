@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findMixNameProblem } from '@/domain/mixes/mixName';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { MAX_MIX_NAME_LENGTH } from '@/types/mix';
 
 import { Button } from '../ui/Button';
@@ -21,13 +21,13 @@ export function MixNameForm({ initialName, submitLabel, onSubmit }: MixNameFormP
   const { t } = useTranslation();
   const [name, setName] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const submission = useMutation({ mutationFn: onSubmit });
+  const submission = useExclusiveMutation({ mutationFn: onSubmit });
   const problem = findMixNameProblem(name);
   const isProblemShown = problem !== null && (hasSubmitted || problem === 'tooLong');
 
   function handleSubmit(): void {
     setHasSubmitted(true);
-    if (problem === null && !submission.isPending) submission.mutate(name);
+    if (problem === null) submission.mutate(name);
   }
 
   return (

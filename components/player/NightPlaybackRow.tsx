@@ -26,10 +26,10 @@ function PlaybackRow({ title, subtitle, toggle }: PlaybackRowProps): ReactNode {
     <Row role="region" aria-label={t('player.nowPlaying')} gap="md" style={styles.row}>
       <Icon name="musical-notes-outline" color="dimText" />
       <Column fill>
-        <Text variant="bodyStrong" color="dimText" numberOfLines={1}>
+        <Text variant="bodyStrong" color="dimText" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color="dimText" numberOfLines={1}>
+        <Text variant="caption" color="dimText" numberOfLines={2}>
           {subtitle}
         </Text>
       </Column>

@@ -121,7 +121,14 @@ export function PlayerActions({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.sm },
-  action: { flex: 1, minHeight: layout.touchTarget, alignItems: 'center', gap: spacing.xs },
+  row: { gap: spacing.sm, paddingTop: spacing.sm },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: layout.touchTarget,
+    minHeight: layout.touchTarget,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   icon: { height: ICON_SIZE + spacing.xs },
 });

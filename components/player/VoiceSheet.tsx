@@ -50,6 +50,7 @@ export function VoiceSheet({ track, deviceVoice, onSelect }: VoiceSheetProps): R
       {deviceVoice && (
         <Button
           variant="secondary"
+          size="small"
           icon="volume-medium"
           label={t('player.voice.preview')}
           isBusy={isPreviewing}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_GAP_MINUTES } from '@/domain/analytics/sleepDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import type { EndedSession } from '@/types/sleep';
@@ -35,7 +36,8 @@ export function SessionNote({ session }: { session: EndedSession }): ReactNode {
     return <Banner icon="bed-outline" message={t('sleep.notes.weakSignal')} />;
   }
   if (hasNotableGaps) {
-    const message = t('sleep.notes.gaps', { duration: formatDuration(session.gapMinutes) });
+    const key = session.gapMinutes > MAX_GAP_MINUTES ? 'longGaps' : 'gaps';
+    const message = t(`sleep.notes.${key}`, { duration: formatDuration(session.gapMinutes) });
     return <Banner icon="alert-circle-outline" message={message} />;
   }
   return null;

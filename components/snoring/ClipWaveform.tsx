@@ -6,6 +6,7 @@ import { colors } from '@/theme';
 import { Column } from '../ui/Stack';
 
 const HEIGHT = 28;
+const MIN_WIDTH = 40;
 const BAR_PITCH = 4;
 const BAR_WIDTH = 2.5;
 
@@ -18,7 +19,7 @@ interface ClipWaveformProps {
 export function ClipWaveform({ waveform, progress }: ClipWaveformProps): ReactNode {
   const playedBarCount = (progress ?? 1) * waveform.length;
   return (
-    <Column fill aria-hidden>
+    <Column fill aria-hidden style={{ minWidth: MIN_WIDTH }}>
       <Svg
         width="100%"
         height={HEIGHT}

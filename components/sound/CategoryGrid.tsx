@@ -54,7 +54,7 @@ export function CategoryGrid({ label, options, value, onChange }: ChoiceProps<st
                   source={getCategoryArt(option.value)}
                   style={StyleSheet.absoluteFill}
                 />
-                <CoverCaption fadeHeight={spacing.xl} style={styles.caption}>
+                <CoverCaption fadeHeight={spacing.lg} style={styles.caption}>
                   <Text variant="captionStrong" numberOfLines={2}>
                     {option.label}
                   </Text>

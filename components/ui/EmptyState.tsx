@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ILLUSTRATIONS, type IllustrationName } from '@/data/illustrations';
 import { colors, radii, spacing } from '@/theme';
@@ -11,7 +12,8 @@ import { IconBadge } from './IconBadge';
 import { Column } from './Stack';
 import { Text } from './Text';
 
-const IMAGE_SIZE = 152;
+/** Of the screen's height, so that the action stays in view on a small phone. */
+const IMAGE_HEIGHT_FRACTION = 0.17;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -31,10 +33,12 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
+  const imageSize = Math.round(useSafeAreaFrame().height * IMAGE_HEIGHT_FRACTION);
+  const imageStyle = { width: imageSize, height: imageSize, borderRadius: imageSize / 2 };
   return (
     <Column align="center" justify="center" gap="xl" style={styles.container}>
       <View style={styles.halo}>
-        <Image aria-hidden source={ILLUSTRATIONS[illustration]} style={styles.image} />
+        <Image aria-hidden source={ILLUSTRATIONS[illustration]} style={imageStyle} />
         <View style={styles.badge}>
           <IconBadge icon={icon} tone="primary" />
         </View>
@@ -58,9 +62,8 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingVertical: spacing.xl },
+  container: { flexGrow: 1, paddingVertical: spacing.md },
   halo: { borderRadius: radii.pill, boxShadow: `0 0 56px ${colors.primaryGlow}` },
-  image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: IMAGE_SIZE / 2 },
   action: { minWidth: 200, gap: spacing.sm },
   badge: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -24,7 +24,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         isTabular && { fontVariant: ['tabular-nums'] },
         // With a fixed line height, iOS shrinks such text far more than it must.
         props.adjustsFontSizeToFit && { lineHeight: undefined },

@@ -16,11 +16,15 @@ interface CaptureFixtures {
   /** Translates into the project's language, so that one script serves every language. */
   t: TFunction;
   /** Saves `screenshots/<project>/<name>.png`. `height` shows a long screen whole. */
-  capture(name: string, options?: { height?: number }): Promise<void>;
+  capture(name: string, options?: { height: number }): Promise<void>;
 }
 
 export const test = phoneTest.extend<CaptureFixtures>({
   fontScale: [1, { option: true }],
+  async page({ page, fontScale }, runTest) {
+    await emulateFontScale(page, fontScale);
+    await runTest(page);
+  },
   async t({ locale }, runTest) {
     const options = {
       resources: RESOURCES,
@@ -31,9 +35,9 @@ export const test = phoneTest.extend<CaptureFixtures>({
     await runTest(await createInstance().init(options));
   },
   async capture({ page, viewport, fontScale }, runTest, { project }) {
-    await emulateFontScale(page, fontScale);
     await runTest(async (name, options) => {
-      await page.setViewportSize({ ...viewport, ...options });
+      const height = options ? Math.round(options.height * fontScale) : viewport.height;
+      await page.setViewportSize({ ...viewport, height });
       await page.waitForTimeout(SETTLE_MS);
       // Charts draw one layout pass after their card.
       await waitUntilIdle(page);

@@ -31,9 +31,9 @@ test('insights of a new user', async ({ page, phone, t, capture }) => {
   await capture('add-night-overlap');
 });
 
-test('insights after a month', async ({ page, phone, t, capture }) => {
+test('insights after 60 nights', async ({ page, phone, t, capture }) => {
   await phone.launchOnboarded();
-  await phone.loadSampleHistory(33);
+  await phone.loadSampleHistory(60);
   await page.evaluate(async () => {
     const { history } = devControls.getServices();
     const [session] = await history.listSessions({
@@ -58,5 +58,7 @@ test('insights after a month', async ({ page, phone, t, capture }) => {
   await becomePremium(page);
   await capture('analytics-month', { height: 4400 });
   await selectTab(page, t('common.tabs.coach'));
-  await capture('coach-premium', { height: 3000 });
+  await capture('coach-premium', { height: 2500 });
+  await page.getByText(t('coach.patterns.similar')).click();
+  await capture('coach-similar');
 });

@@ -20,7 +20,7 @@ test('browsing', async ({ page, phone, t, capture }) => {
     await capture(`library-${kind}-whole`, { height: 1700 });
     await capture(`library-${kind}`);
   }
-  await page.getByRole('button', { name: /^Moonlit Piano/ }).click();
+  await page.getByRole('button', { name: t('library.pieceCount', { count: 2 }) }).click();
   await capture('library-music-collection');
   await phone.pressButton(t('player.play'));
   await waitUntilPlaying(page);

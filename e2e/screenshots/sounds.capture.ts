@@ -49,4 +49,7 @@ test('session sound', async ({ page, phone, t, capture }) => {
   await capture('session-sound-mixes');
   await page.getByRole('tab', { name: t('library.tabs.story') }).click();
   await capture('session-sound-stories');
+  await page.getByRole('tab', { name: t('library.tabs.music') }).click();
+  await page.getByRole('radio').nth(1).click();
+  await capture('session-sound-music');
 });
