@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -6,6 +6,7 @@ import { WaveFile } from 'wavefile';
 
 import { readWavSamples } from './wavFile';
 
+const HEADER_BYTE_COUNT = 44;
 const directory = mkdtempSync(path.join(tmpdir(), 'moonwake-wav-'));
 const filePath = path.join(directory, 'night.wav');
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -39,4 +40,45 @@ it.each([
 it('rejects a file that is not a WAV', () => {
   writeFileSync(filePath, 'plain text');
   expect(() => readWavSamples(filePath)).toThrow('night.wav: not a readable WAV file');
+});
+
+it('suggests a conversion command', () => {
+  writeWav({ sampleRate: 44100 });
+  expect(() => readWavSamples(filePath)).toThrow('ffmpeg -i <file> -ac 1 -ar 16000 converted.wav');
+});
+
+it('rejects mu-law samples', () => {
+  writeWav({ bitDepth: '8m', samples: [5, 7] });
+  expect(() => readWavSamples(filePath)).toThrow(
+    'night.wav: compressed samples (format tag 7) are not supported',
+  );
+});
+
+it('rejects a missing file', () => {
+  expect(() => readWavSamples(path.join(directory, 'nap.wav'))).toThrow('nap.wav: no such file');
+});
+
+it('rejects an empty file', () => {
+  writeFileSync(filePath, '');
+  expect(() => readWavSamples(filePath)).toThrow('the file is empty');
+});
+
+it('rejects a header without samples', () => {
+  writeWav({ samples: [] });
+  expect(() => readWavSamples(filePath)).toThrow('night.wav: the file has no samples');
+});
+
+it('rejects a truncated file', () => {
+  writeWav({ samples: [1, 2, 3, 4] });
+  truncateSync(filePath, HEADER_BYTE_COUNT + 3);
+  expect(() => readWavSamples(filePath)).toThrow('night.wav: truncated after 3 of 8 bytes');
+});
+
+it('reads a file whose header leaves the data size unknown', () => {
+  writeWav({});
+  writeFileSync(
+    filePath,
+    readFileSync(filePath).fill(0xff, HEADER_BYTE_COUNT - 4, HEADER_BYTE_COUNT),
+  );
+  expect([...readWavSamples(filePath)]).toEqual([5, -7]);
 });
