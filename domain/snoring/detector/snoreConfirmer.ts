@@ -29,9 +29,9 @@ export interface ConfirmationRule {
 }
 
 export const ROOM_RULE: ConfirmationRule = {
-  minProbability: 0.35,
+  minProbability: 0.25,
   snoreCount: 3,
-  minMeanProbability: 0.5,
+  minMeanProbability: 0.4,
   minMeanIntervalSec: 1.5,
   maxIntervalRatio: Infinity,
   minAcceptedShare: 1 / 3,

@@ -31,7 +31,7 @@ const SEED = 1;
 const VARIANTS_PER_SNORE_GROUP = 250;
 const VARIANTS_PER_NON_SNORE = 40;
 const SYNTHETIC_SNORE_COUNT = 800;
-const SYNTHETIC_NON_SNORE_COUNT = 2000;
+const SYNTHETIC_NON_SNORE_COUNT = 2500;
 const SYNTHETIC_GROUP = 'synthetic';
 /** Background before the sound, from which the detector takes its baseline. */
 const LEAD_IN_SAMPLE_COUNT = convertSecToSamples(2.5);

@@ -6,9 +6,7 @@ import { synthesizeSnore } from '@/dev/signals/audio/snore';
 import { convertSecToSamples } from '@/domain/snoring/detector/levels';
 
 import { applyBreathContour } from './augmentation';
-import { drawResonances } from './syntheticSounds';
-
-type Range = [min: number, max: number];
+import { drawResonances, type Range } from './syntheticSounds';
 
 interface SnoreType {
   flutterHz: Range;

@@ -7,6 +7,8 @@ import { AUDIO_SAMPLE_RATE_HZ } from '@/types/epoch';
 
 import { applyBreathContour } from './augmentation';
 
+export type Range = [min: number, max: number];
+
 const RIGID_BODY_MODE_COUNT = 10;
 const RESONANCE_RANGES_HZ = [
   [90, 300],
@@ -77,25 +79,39 @@ function synthesizeNoiseSwell(random: Random): Signal {
   return applyBreathContour(applyLowPass(noise, random.drawLogUniform(100, 8000)), random);
 }
 
-/** A creak, ticking or a ringing bell: impacts on a hard body, which rings longer than tissue. */
-function synthesizeImpacts(random: Random): Signal {
-  const rateHz = random.drawLogUniform(7, 200);
+/** Impulses of random strength, whose rate sweeps around `rateHz`. */
+function synthesizeImpulses(rateHz: number, random: Random): Signal {
   const sweepOctaves = random.drawLogUniform(0.005, 1);
   const sweepHz = random.drawLogUniform(0.2, 3);
   const phases = integratePhase(
     drawSampleCount(random),
     (timeSec) => rateHz * 2 ** (sweepOctaves * Math.sin(2 * Math.PI * sweepHz * timeSec)),
   );
-  const impacts = phases.map((phase, index) =>
+  return phases.map((phase, index) =>
     index > 0 && phase < phases[index - 1] ? random.drawUniform(0.4, 1) : 0,
   );
-  const modes = Array.from({ length: RIGID_BODY_MODE_COUNT }, () => ({
-    frequencyHz: random.drawLogUniform(200, 6000),
-    bandwidthHz: random.drawLogUniform(4, 40),
+}
+
+function drawModes(frequencyHz: Range, bandwidthHz: Range, random: Random): Resonance[] {
+  return Array.from({ length: RIGID_BODY_MODE_COUNT }, () => ({
+    frequencyHz: random.drawLogUniform(...frequencyHz),
+    bandwidthHz: random.drawLogUniform(...bandwidthHz),
     gain: random.drawLogUniform(0.2, 1),
   }));
-  const ringing = applyResonances(impacts, modes);
+}
+
+/** A creak, ticking or a ringing bell: impacts on a hard body, which rings longer than tissue. */
+function synthesizeImpacts(random: Random): Signal {
+  const impulses = synthesizeImpulses(random.drawLogUniform(7, 200), random);
+  const ringing = applyResonances(impulses, drawModes([200, 6000], [4, 40], random));
   return random.drawBoolean(0.5) ? applyBreathContour(ringing, random) : ringing;
+}
+
+/** A comb or a zipper: it flutters like a snore, but is too small to resonate below 1 kHz. */
+function synthesizeScraping(random: Random): Signal {
+  const impulses = synthesizeImpulses(random.drawLogUniform(10, 100), random);
+  const modes = drawModes([1000, 6000], [40, 400], random);
+  return applyBreathContour(applyResonances(impulses, modes), random);
 }
 
 export function synthesizeNonSnore(random: Random): Signal {
@@ -104,5 +120,6 @@ export function synthesizeNonSnore(random: Random): Signal {
     synthesizeNote,
     synthesizeNoiseSwell,
     synthesizeImpacts,
+    synthesizeScraping,
   ])(random);
 }

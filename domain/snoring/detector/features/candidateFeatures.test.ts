@@ -9,8 +9,8 @@ const noise = convertToPcm(normalizeRms(synthesizePinkNoise(8000, createRandom(1
 const extractFeatures = (samples) => createFeatureExtractor()({ samples, prominenceDb: 20 });
 
 it('returns as many features as the shipped model expects', () => {
-  expect(extractFeatures(noise)).toHaveLength(70);
-  expect(model.featureMeans).toHaveLength(70);
+  expect(extractFeatures(noise)).toHaveLength(86);
+  expect(model.featureMeans).toHaveLength(86);
 });
 
 it('does not depend on gain', () => {

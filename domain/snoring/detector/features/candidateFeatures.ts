@@ -1,9 +1,6 @@
 import { extractEnvelopeFeatures, MODULATION_FRAME_SIZE } from './envelopeFeatures';
-import {
-  CEPSTRUM_FRAME_SIZE,
-  extractSpectralFeatures,
-  SPECTRAL_FRAME_SIZE,
-} from './spectralFeatures';
+import { CEPSTRUM_FRAME_SIZE } from './resonanceFeatures';
+import { extractSpectralFeatures, SPECTRAL_FRAME_SIZE } from './spectralFeatures';
 import { createSpectrumAnalyzer, POWER_FLOOR, sumRange } from './spectrum';
 
 const DECIMATED_SAMPLES_PER_MS = 8;

@@ -1,5 +1,6 @@
 import { max, mean, median, standardDeviation } from 'simple-statistics';
 
+import { describeResonanceDepth, describeResonanceStability } from './resonanceFeatures';
 import {
   averageBands,
   computeDeltas,
@@ -7,22 +8,14 @@ import {
   type SpectrumAnalyzer,
   spreadOffsets,
   sumRange,
-  sumSpectra,
 } from './spectrum';
 
 /** 64 ms at 8 kHz, so a bin is 15.6 Hz. */
 export const SPECTRAL_FRAME_SIZE = 512;
-/** Fixed, so that a long candidate costs no more than a short one. */
+/** Fixed, so that a long candidate costs no more than a short one. Divisible by 2 and 3. */
 const FRAME_COUNT = 12;
 /** Approximately mel-spaced, from 47 Hz to 3.9 kHz. */
 const BAND_EDGE_BINS = [3, 11, 22, 38, 60, 90, 130, 182, 250];
-/** The cepstrum covers the 128 bins from 62 Hz to 2.06 kHz. */
-export const CEPSTRUM_FRAME_SIZE = 128;
-const CEPSTRUM_START_BIN = 4;
-/** Spectral ripple with periods from 2 kHz down to 31 Hz. */
-const QUEFRENCY_EDGE_BINS = [1, 2, 4, 6, 10, 16, 28, 45, 64];
-/** Below the ripple of white noise; keeps a chance null from becoming an outlier. */
-const RIPPLE_POWER_FLOOR = 1;
 /** The ranges in which harmonic structure is measured: 62 Hz, 500 Hz, 1.25 kHz and 2.5 kHz. */
 const REGION_EDGE_BINS = [4, 32, 80, 160];
 const SMOOTHING_RADIUS_BINS = 4;
@@ -91,23 +84,11 @@ function computeTrend(values: number[]): number {
   return mean(values.slice(values.length / 2)) - mean(values.slice(0, values.length / 2));
 }
 
-/** The mean of each band is omitted, since it depends on the microphone and the room. */
-function describeBandVariation(frames: SpectralFrame[]): number[] {
-  return frames[0].shape.map((_, band) =>
-    Math.sqrt(standardDeviation(frames.map((frame) => frame.shape[band]))),
-  );
-}
-
-/** Measures the depth and width of resonances, but not their snorer-specific frequencies. */
-function describeResonances(spectra: number[][], cepstrumAnalyzer: SpectrumAnalyzer): number[] {
-  const logSpectrum = sumSpectra(spectra)
-    .subarray(CEPSTRUM_START_BIN, CEPSTRUM_START_BIN + CEPSTRUM_FRAME_SIZE)
-    .map(Math.log);
-  const meanLogPower = sumRange(logSpectrum, 0, CEPSTRUM_FRAME_SIZE) / CEPSTRUM_FRAME_SIZE;
-  const ripple = logSpectrum.map((logPower) => logPower - meanLogPower);
-  return averageBands(cepstrumAnalyzer.computePowerSpectrum(ripple, 0), QUEFRENCY_EDGE_BINS).map(
-    (power) => Math.log(power + RIPPLE_POWER_FLOOR),
-  );
+function describeShape(frames: SpectralFrame[]): number[] {
+  return frames[0].shape.flatMap((_, band) => {
+    const logPowers = frames.map((frame) => frame.shape[band]);
+    return [mean(logPowers), Math.sqrt(standardDeviation(logPowers))];
+  });
 }
 
 function describeSeries(values: number[], frames: SpectralFrame[]): number[] {
@@ -159,8 +140,9 @@ export function extractSpectralFeatures(
   const frames = spectra.map((spectrum) => analyzeFrame(spectrum, analyzer));
   const seriesKeys = ['logCentroid', 'harmonicity'] as const;
   return [
-    ...describeBandVariation(frames),
-    ...describeResonances(spectra, cepstrumAnalyzer),
+    ...describeShape(frames),
+    ...describeResonanceDepth(spectra, cepstrumAnalyzer),
+    ...describeResonanceStability(spectra, cepstrumAnalyzer),
     ...seriesKeys.flatMap((key) =>
       describeSeries(
         frames.map((frame) => frame[key]),
