@@ -11,7 +11,9 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useManualNightForm } from '@/hooks/useManualNightForm';
-import { spacing } from '@/theme';
+
+/** Leaves room below, so that an error does not move the dial. */
+const MAX_DIAL_AREA_HEIGHT = 340;
 
 export default function AddNightScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +30,7 @@ export default function AddNightScreen(): ReactNode {
       }
     >
       <ManualNightFields input={input} onChange={updateInput} />
-      <Column align="center" style={{ paddingVertical: spacing.md }}>
+      <Column align="center" justify="center" style={{ flexGrow: 1, maxHeight: MAX_DIAL_AREA_HEIGHT }}>
         <NightDial bedtime={input.bedtime} wakeTime={input.wakeTime} onChange={updateInput}>
           <Column accessible align="center">
             <Text variant="title" maxFontSizeMultiplier={1}>

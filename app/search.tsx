@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback,useMemo,useState,type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchSuggestions } from '@/components/library/SearchSuggestions';
@@ -8,9 +8,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { listSearchableTracks } from '@/domain/library/collections';
-import { useCatalog, useTrackSearch } from '@/hooks/useCatalog';
+import { useCatalog,useTrackSearch } from '@/hooks/useCatalog';
 import { useLanguageFilter } from '@/hooks/useLibrary';
-import { joinDetails, useTrackText } from '@/hooks/useTrackText';
+import { joinDetails,useTrackText } from '@/hooks/useTrackText';
 import type { CatalogTrack } from '@/types/media';
 
 export default function SearchScreen(): ReactNode {
@@ -29,6 +29,12 @@ export default function SearchScreen(): ReactNode {
     [formatCategory, t],
   );
   const results = useTrackSearch(tracks, query, getKeywords);
+
+  /** The age range already marks a kids' story. */
+  function describeResult(track: CatalogTrack): string {
+    const kind = track.kind === 'kidsStory' ? null : t(`player.kinds.${track.kind}`);
+    return joinDetails([kind, describeTrack(track)]);
+  }
 
   const header = (
     <>
@@ -49,7 +55,7 @@ export default function SearchScreen(): ReactNode {
     <Screen header={header} isScrollable={false}>
       <TrackList
         tracks={results ?? []}
-        getCaption={(track) => joinDetails([t(`player.kinds.${track.kind}`), describeTrack(track)])}
+        getCaption={describeResult}
         emptyState={results ? noResults : <SearchSuggestions tracks={tracks} />}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect,test } from './support/fixtures';
 import { startNight } from './support/night';
 
 test.beforeEach(async ({ phone }) => {
@@ -95,7 +95,7 @@ test('Session Setup offers to fix what would stop the alarm', async ({ page, pho
   await phone.setConditions({ alarmProblem: 'alarmsDenied' });
   await phone.pressButton('Start sleep');
 
-  await phone.pressButton('Allow alarms');
+  await phone.pressButton(/Allow alarms/);
 
   await expect(page.getByText('The alarm may not ring')).toBeHidden();
 });

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ASSOCIATION_DAY_COUNT,
-  MIN_GROUP_NIGHT_COUNT,
-  type Association,
+ASSOCIATION_DAY_COUNT,
+MIN_GROUP_NIGHT_COUNT,
+type Association,
 } from '@/domain/coaching/associations';
 
 import { AdviceRow } from './AdviceRow';
@@ -29,7 +29,7 @@ export function AssociationSection({
       return (
         <Card>
           <AdviceRow
-            badge={{ icon: 'git-compare-outline' }}
+            badge={{ icon: 'swap-horizontal-outline' }}
             title={t('coach.patterns.emptyTitle')}
             message={t('coach.patterns.emptyMessage', { nightCount: MIN_GROUP_NIGHT_COUNT })}
           />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState,type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Association } from '@/domain/coaching/associations';
@@ -16,7 +16,7 @@ export function SimilarFactorsCard({ associations }: { associations: Association
   return (
     <Card>
       <ListRow
-        icon="git-compare-outline"
+        icon="swap-horizontal-outline"
         title={title}
         subtitle={t('coach.patterns.similarCount', { count: associations.length })}
         onPress={() => setIsSheetOpen(true)}

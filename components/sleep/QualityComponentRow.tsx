@@ -5,7 +5,7 @@ import type { QualityComponent } from '@/domain/scores/quality';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { ProgressBar } from '../ui/ProgressBar';
-import { Column, Row } from '../ui/Stack';
+import { Column,Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 interface QualityComponentRowProps {
@@ -24,7 +24,7 @@ export function QualityComponentRow({
   function describeMeasurement(): string {
     switch (name) {
       case 'efficiency':
-        return formatPercent(measurement);
+        return t('sleep.scores.efficiencyShare', { percent: formatPercent(measurement) });
       case 'deepAndRem':
         return t('sleep.scores.deepAndRem', { percent: formatPercent(measurement) });
       case 'awakenings':
