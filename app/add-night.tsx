@@ -30,7 +30,11 @@ export default function AddNightScreen(): ReactNode {
       }
     >
       <ManualNightFields input={input} onChange={updateInput} />
-      <Column align="center" justify="center" style={{ flexGrow: 1, maxHeight: MAX_DIAL_AREA_HEIGHT }}>
+      <Column
+        align="center"
+        justify="center"
+        style={{ flexGrow: 1, maxHeight: MAX_DIAL_AREA_HEIGHT }}
+      >
         <NightDial bedtime={input.bedtime} wakeTime={input.wakeTime} onChange={updateInput}>
           <Column accessible align="center">
             <Text variant="title" maxFontSizeMultiplier={1}>

@@ -38,18 +38,21 @@ export default function AlarmScreen(): ReactNode {
     return t(alarm.triggerPhase ? `alarm.triggers.${alarm.triggerPhase}` : 'alarm.timeToWake');
   }
 
-  const remaining = alarm ? countRemainingSnoozes(alarm) : 0;
+  const remainingSnoozeCount = alarm ? countRemainingSnoozes(alarm) : 0;
   const footer = (
     <>
-      {remaining > 0 && (
+      {remainingSnoozeCount > 0 && (
         <Button
           variant="light"
-          label={t('alarm.snoozeWithCount', { minutes: SNOOZE_MINUTES, remaining })}
+          label={t('alarm.snoozeWithCount', {
+            minutes: SNOOZE_MINUTES,
+            remaining: remainingSnoozeCount,
+          })}
           onPress={() => answer.mutate('snooze')}
         />
       )}
       <Button
-        variant={remaining > 0 ? 'outline' : 'light'}
+        variant={remainingSnoozeCount > 0 ? 'outline' : 'light'}
         label={t('alarm.dismiss')}
         isBusy={alarm === null}
         onPress={() => answer.mutate('dismiss')}

@@ -6,7 +6,7 @@ import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { SectionTitle } from '@/components/library/SectionTitle';
+import { ShelfHeader } from '@/components/library/ShelfHeader';
 import { MixCard } from '@/components/mixer/MixCard';
 import { SavedMixCard } from '@/components/mixer/SavedMixCard';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
@@ -47,7 +47,7 @@ export default function MyMixesScreen(): ReactNode {
   );
   const starterSection = (
     <>
-      <SectionTitle title={t('mixer.list.starters')} />
+      <ShelfHeader title={t('mixer.list.starters')} />
       {starterMixes.map((mix) => (
         <MixCard key={mix.id} mix={mix} />
       ))}

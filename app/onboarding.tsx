@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Text } from '@/components/ui/Text';
+import { useHealthStoreName } from '@/hooks/useHealthStoreName';
 import { ONBOARDING_STEPS, useOnboarding } from '@/hooks/useOnboarding';
-import { useServices } from '@/hooks/useServices';
 
 const STEP_ILLUSTRATIONS = {
   goal: 'lake',
@@ -24,7 +24,7 @@ const STEP_ILLUSTRATIONS = {
 
 export default function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
-  const storeName = useServices().platform.healthStore.name;
+  const storeName = useHealthStoreName();
   const onboarding = useOnboarding();
   const { stepIndex, permission, schedule, changeSchedule, goToNextStep } = onboarding;
   const step = ONBOARDING_STEPS[stepIndex];

@@ -1,4 +1,4 @@
-import { useCallback,useMemo,useState,type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchSuggestions } from '@/components/library/SearchSuggestions';
@@ -8,9 +8,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { listSearchableTracks } from '@/domain/library/collections';
-import { useCatalog,useTrackSearch } from '@/hooks/useCatalog';
+import { useCatalog, useTrackSearch } from '@/hooks/useCatalog';
 import { useLanguageFilter } from '@/hooks/useLibrary';
-import { joinDetails,useTrackText } from '@/hooks/useTrackText';
+import { joinDetails, useTrackText } from '@/hooks/useTrackText';
 import type { CatalogTrack } from '@/types/media';
 
 export default function SearchScreen(): ReactNode {

@@ -3,6 +3,7 @@ import {
   createEmailAddress,
   getCodeField,
   readSignInCode,
+  signIn,
   stubApiError,
   submitEmail,
 } from './support/account';
@@ -18,29 +19,24 @@ test.beforeEach(async ({ phone }) => {
 test.describe('sign-in', () => {
   test.beforeEach(({ phone }) => phone.pressButton(/^Sign in/));
 
-  test('accepts a padded email and a pasted code, and lasts across launches', async ({
-    page,
-    phone,
-  }) => {
+  test('accepts a padded email and a pasted code', async ({ page }) => {
     const email = createEmailAddress();
     await submitEmail(page, ` ${email.toUpperCase()} `);
     await expect(getCodeField(page)).toHaveAttribute('autocomplete', 'one-time-code');
     const code = await readSignInCode(email);
 
     await getCodeField(page).fill(`${code.slice(0, 3)} ${code.slice(3)}`);
-    await expect(page.getByText('Signed in')).toBeVisible();
-    await phone.launch('/settings');
 
     await expect(page.getByText(email, { exact: true })).toBeVisible();
   });
 
-  test('explains an incomplete email and a missing network, and keeps the text', async ({
-    page,
-    phone,
-  }) => {
+  test('explains an incomplete email', async ({ page }) => {
     await submitEmail(page, 'user@example');
-    await expect(page.getByText('Enter a full email address')).toBeVisible();
 
+    await expect(page.getByText('Enter a full email address')).toBeVisible();
+  });
+
+  test('explains a missing network and keeps the typed email', async ({ page, phone }) => {
     await phone.setConditions({ isOnline: false });
     await submitEmail(page, 'user@example.com');
 
@@ -95,6 +91,15 @@ test.describe('sign-in', () => {
 
     await expect(page.getByText('Too many requests. Try again in 1 min.')).toBeVisible();
   });
+});
+
+test('a sign-in lasts across launches', async ({ page, phone }) => {
+  const email = createEmailAddress();
+  await signIn(page, email);
+
+  await phone.launch('/settings');
+
+  await expect(page.getByText(email, { exact: true })).toBeVisible();
 });
 
 test('the dev menu signs in as the premium test login', async ({ page, phone }) => {

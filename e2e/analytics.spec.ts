@@ -5,11 +5,11 @@ import { buildNightSeries, repeatNight } from '@/dev/testing/nightSeries';
 import { becomePremium, expirePremium } from './support/account';
 import { addSessions } from './support/addSessions';
 import { expect, test } from './support/fixtures';
+import { selectTab } from './support/library';
 import { startNight } from './support/night';
 
 const TODAY = '2038-01-08';
 
-const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const getDurationBars = (page: Page) =>
   page.getByRole('button', { name: /^\w{3},? \d+ \w{3}: .* asleep$/ });
 
@@ -130,21 +130,30 @@ test('dragging the dial’s sun to the bottom sets the wake time to noon', async
   await expect(page.getByRole('textbox', { name: 'Got up' })).toHaveValue('12:00');
 });
 
-test('explains why a night cannot be added', async ({ page, phone }) => {
-  await addSessions(page, buildNightSeries(TODAY, [{}]));
-  await selectTab(page, 'Analytics');
-  await phone.pressButton('Add a night');
+for (const [bedtime, wakeTime, expectedMessage] of [
+  ['06:00', '09:00', 'overlaps sleep you already have (23:00–07:00)'],
+  ['20:00', '23:30', 'still in the future'],
+  ['14:00', '14:10', 'at least 20 minutes'],
+  ['11:00', '07:00', '16 hours at most'],
+]) {
+  test(`explains why a night of ${bedtime}–${wakeTime} cannot be added`, async ({
+    page,
+    phone,
+  }) => {
+    await addSessions(page, buildNightSeries(TODAY, [{}]));
+    await selectTab(page, 'Analytics');
+    await phone.pressButton('Add a night');
 
-  for (const [bedtime, wakeTime, expectedMessage] of [
-    ['06:00', '09:00', 'overlaps sleep you already have (23:00–07:00)'],
-    ['20:00', '23:30', 'still in the future'],
-    ['14:00', '14:10', 'at least 20 minutes'],
-    ['11:00', '07:00', '16 hours at most'],
-  ]) {
     await page.getByRole('textbox', { name: 'Went to bed' }).fill(bedtime);
     await page.getByRole('textbox', { name: 'Got up' }).fill(wakeTime);
     await phone.pressButton('Save night');
 
     await expect(page.getByRole('alert')).toContainText(expectedMessage);
-  }
+  });
+}
+
+test('the Enter key selects a tab', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Analytics' }).press('Enter');
+
+  await expect(page).toHaveURL('/analytics');
 });

@@ -50,19 +50,26 @@ test('a denied permission leads to the system settings', async ({ page, phone })
   await expect(page.getByText('Allowed', { exact: true })).toHaveCount(3);
 });
 
-test('clip storage deletes old clips or all of them', async ({ page, phone }) => {
-  await phone.loadSampleHistory(6);
-  await phone.pressButton('Settings');
+test.describe('clip storage', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.loadSampleHistory(1);
+    await phone.pressButton('Settings');
+    await phone.pressButton(/^Snore clips [\d.]+\sMB/);
+  });
 
-  await phone.pressButton(/^Snore clips [\d.]+\sMB/);
-  await phone.pressButton('Delete clips');
-  await expect(page.getByText('No clips are that old')).toBeVisible();
-  await phone.pressButton(/^Snore clips/);
-  await page.getByRole('radio', { name: 'All clips' }).click();
-  await phone.pressButton('Delete clips');
+  test('keeps recent clips by default', async ({ page, phone }) => {
+    await phone.pressButton('Delete clips');
 
-  await expect(page.getByText(/^Freed [\d.]+\sMB/)).toBeVisible();
-  expect(await page.evaluate(() => devControls.fakes.fileStore.list('clips'))).toEqual([]);
+    await expect(page.getByText('No clips are that old')).toBeVisible();
+  });
+
+  test('deletes all clips on request', async ({ page, phone }) => {
+    await page.getByRole('radio', { name: 'All clips' }).click();
+    await phone.pressButton('Delete clips');
+
+    await expect(page.getByText(/^Freed [\d.]+\sMB/)).toBeVisible();
+    expect(await page.evaluate(() => devControls.fakes.fileStore.list('clips'))).toEqual([]);
+  });
 });
 
 test('a subscriber’s support email is marked as priority', async ({ page, phone }) => {

@@ -36,16 +36,19 @@ export function useFavoriteTracks(kind: LibraryKind): CatalogTrack[] {
     .filter((track) => track.kind === kind);
 }
 
-/** `sleptThrough` is the last track heard, if the listener fell asleep to it. */
-export function useStartedTracks(): { sleptThrough: StartedTrack | null; others: StartedTrack[] } {
+/** `sleepOnsetTrack` is the last track heard, if the listener fell asleep to it. */
+export function useStartedTracks(): {
+  sleepOnsetTrack: StartedTrack | null;
+  others: StartedTrack[];
+} {
   const startedTracks = listStartedTracks(
     useCatalog((state) => state.tracksById),
     useLibrary((state) => state.progressByTrackId),
   );
   const [latest, ...others] = startedTracks;
   return latest?.progress.didFallAsleep
-    ? { sleptThrough: latest, others }
-    : { sleptThrough: null, others: startedTracks };
+    ? { sleepOnsetTrack: latest, others }
+    : { sleepOnsetTrack: null, others: startedTracks };
 }
 
 export function useLibrarySections(

@@ -24,14 +24,16 @@ export function useSessionSound(): SessionSoundSummary {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { sessionSetupStore, sessionSound } = useServices();
-  const sound = useStore(sessionSetupStore, (setup) => setup.sound);
+  const storedSound = useStore(sessionSetupStore, (setup) => setup.sound);
+  const track = useTrack(storedSound?.id ?? '');
+  // The catalog has a track's title in the current language.
+  const sound = storedSound && { ...storedSound, title: track?.title ?? storedSound.title };
   // A refusal depends on the limits and the catalog, so a change in either renders again.
   useLimits();
   const isUnavailable = useCatalog(
     () => sound !== null && sessionSound.findRefusal(sound) !== null,
   );
 
-  const track = useTrack(sound?.id ?? '');
   const isNarration = track !== undefined && isNarrated(track);
 
   function describeSound(): string {

@@ -68,7 +68,7 @@ export function useTrackText(): TrackText {
     }
 
     function describePiece({ durationSec, summary }: CatalogTrack): string {
-      return joinDetails([formatLength(durationSec ?? 0), summary?.replace(/\.$/, '')]);
+      return joinDetails([formatLength(durationSec ?? 0), summary?.replace(/[.。]$/, '')]);
     }
 
     return { formatCategory, formatAgeRange, formatLength, describeTrack, describePiece };

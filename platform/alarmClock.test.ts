@@ -1,5 +1,6 @@
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 
+import { flushPromises } from '@/dev/testing/flushPromises';
 import { alarmClockModule } from '@/modules/alarm-clock';
 
 import { createAlarmClock } from './alarmClock';
@@ -23,7 +24,6 @@ const SNOOZE = { action: 'snooze', at: 1000 };
 const DISMISS = { action: 'dismiss', at: 2000 };
 
 const buildRequest = (at) => ({ ...OPTIONS, at });
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 function createFixture(initialActions = []) {
   let pendingActions = initialActions;

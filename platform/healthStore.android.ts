@@ -91,7 +91,7 @@ async function getStatus(): Promise<PermissionStatus> {
 }
 
 export function createHealthStore(): HealthStore {
-  return { name: 'Health Connect', writeNight, deleteNight, readSamples };
+  return { id: 'healthConnect', writeNight, deleteNight, readSamples };
 }
 
 export function createHealthPermission(): HealthPermission {

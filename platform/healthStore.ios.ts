@@ -109,7 +109,7 @@ async function getStatus(): Promise<PermissionStatus> {
 }
 
 export function createHealthStore(): HealthStore {
-  return { name: 'Apple Health', writeNight, deleteNight, readSamples };
+  return { id: 'appleHealth', writeNight, deleteNight, readSamples };
 }
 
 export function createHealthPermission(): HealthPermission {

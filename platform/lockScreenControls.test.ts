@@ -1,5 +1,6 @@
 import { createAudioPlayer } from 'expo-audio';
 
+import { flushPromises } from '@/dev/testing/flushPromises';
 import { nowPlayingModule } from '@/modules/now-playing';
 
 import { createAudioOutput } from './audioOutput';
@@ -19,8 +20,6 @@ jest.mock('expo-asset', () => ({
 
 const CABIN = { title: 'Cabin', subtitle: 'Sounds', artwork: 7 };
 const HARBOR = { title: 'Harbor', subtitle: 'Stories', artwork: 'file:///harbor.cover' };
-
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 
 let output;
 

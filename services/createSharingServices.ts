@@ -1,5 +1,6 @@
 import { createExportRepository } from '@/database/exportRepository';
 import { createHealthSyncRepository } from '@/database/healthSyncRepository';
+import { createSessionRepository } from '@/database/sessionRepository';
 import { createHealthSettingsStore } from '@/stores/healthSettingsStore';
 
 import type { AccountServices } from './createAccountServices';
@@ -27,6 +28,7 @@ export async function createSharingServices(
     profile,
     healthSettingsStore: await createHealthSettingsStore(platform),
     healthSyncRepository: createHealthSyncRepository(database),
+    sessionRepository: createSessionRepository(database),
   };
   const healthSync = createHealthSyncService({
     ...healthDependencies,

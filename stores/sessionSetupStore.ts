@@ -10,6 +10,7 @@ const DEFAULT_SETUP: SessionSetup = {
   isAlarmOn: true,
   wakeTime: '07:00',
   smartWindowMin: 30,
+  nightAlarm: null,
   toneId: 'sunrise',
   isSnoreRecordingOn: true,
   sound: null,

@@ -11,11 +11,16 @@ export interface SessionSound {
   timerMin: number | null;
 }
 
-/** The choices of Session Setup, remembered from night to night. */
-export interface SessionSetup {
+interface AlarmChoice {
   isAlarmOn: boolean;
   wakeTime: TimeOfDay;
   smartWindowMin: number;
+}
+
+/** The choices of Session Setup, remembered from night to night. */
+export interface SessionSetup extends AlarmChoice {
+  /** Restored after a nap. Null until a night follows the latest change of the usual wake time. */
+  nightAlarm: AlarmChoice | null;
   toneId: AlarmToneId;
   isSnoreRecordingOn: boolean;
   sound: SessionSound | null;

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { SIGN_IN_CODE_LENGTH } from '@/services/account/signInCode';
 import { colors, radii, typography } from '@/theme';
 
+import { FieldError } from '../ui/FieldError';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -52,11 +53,7 @@ export function CodeField({ code, errorText, onChangeText }: CodeFieldProps): Re
           onChangeText={onChangeText}
         />
       </View>
-      {hasError && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
-          {errorText}
-        </Text>
-      )}
+      {hasError && <FieldError text={errorText} />}
     </Column>
   );
 }

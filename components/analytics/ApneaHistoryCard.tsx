@@ -10,8 +10,8 @@ import { colors } from '@/theme';
 import type { ApneaRisk } from '@/types/sleep';
 
 import { DayColumnChart, type ColumnBar } from './DayColumnChart';
-import { LegendItem } from './LegendItem';
 import { Card } from '../ui/Card';
+import { LegendItem } from '../ui/LegendItem';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 

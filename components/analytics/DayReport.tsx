@@ -9,9 +9,9 @@ import { JournalCard } from './JournalCard';
 import { LoudestClipsCard } from './LoudestClipsCard';
 import { MetricSummary } from './MetricSummary';
 import { NightCard } from './NightCard';
-import { SectionTitle } from './SectionTitle';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
+import { SectionTitle } from '../ui/SectionTitle';
 import { Row } from '../ui/Stack';
 
 const TILE_METRIC_NAMES = ['asleep', 'debt', ...SCORE_NAMES, 'snoring'] as const;

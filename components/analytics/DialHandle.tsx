@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 import { toMinuteOfDay, toTimeOfDay } from '@/domain/time/timeOfDay';
 import { useHaptics } from '@/hooks/useHaptics';
@@ -25,10 +24,10 @@ interface DialHandleProps {
 export function DialHandle({ time, icon, onChange }: DialHandleProps): ReactNode {
   const playHaptic = useHaptics();
   const point = getDialPoint(toMinuteOfDay(time));
-  const dragOrigin = useSharedValue(point);
+  const [dragOrigin, setDragOrigin] = useState<DialPoint | null>(null);
 
-  function moveTo(fingerPoint: DialPoint): void {
-    const minute = Math.round(getDialMinute(fingerPoint) / STEP_MINUTES) * STEP_MINUTES;
+  function moveTo(touchPoint: DialPoint): void {
+    const minute = Math.round(getDialMinute(touchPoint) / STEP_MINUTES) * STEP_MINUTES;
     const nextTime = toTimeOfDay(minute);
     if (nextTime === time) return;
     playHaptic('selection');
@@ -39,11 +38,12 @@ export function DialHandle({ time, icon, onChange }: DialHandleProps): ReactNode
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(() => dragOrigin.set(point))
+    .onBegin(() => setDragOrigin(point))
     .onUpdate(({ translationX, translationY }) => {
-      const { x, y } = dragOrigin.get();
+      const { x, y } = dragOrigin ?? point;
       moveTo({ x: x + translationX, y: y + translationY });
-    });
+    })
+    .onFinalize(() => setDragOrigin(null));
 
   return (
     <GestureDetector gesture={pan}>

@@ -9,12 +9,12 @@ import { colors, phaseColors } from '@/theme';
 import type { Phase } from '@/types/epoch';
 
 import { DayColumnChart, stackPhaseBars, type ColumnBar } from './DayColumnChart';
-import { LegendItem } from './LegendItem';
 import { MetricSummary } from './MetricSummary';
 import type { TrendCardProps } from './trendCardProps';
 import { PhaseLabel } from '../sleep/PhaseLabel';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
+import { LegendItem } from '../ui/LegendItem';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 

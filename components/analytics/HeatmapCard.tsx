@@ -9,8 +9,8 @@ import { useOpenSession } from '@/hooks/useOpenSession';
 import { useProfile } from '@/hooks/useProfile';
 import { colors, layout, radii, spacing } from '@/theme';
 
-import { LegendItem } from './LegendItem';
 import { Card } from '../ui/Card';
+import { LegendItem } from '../ui/LegendItem';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

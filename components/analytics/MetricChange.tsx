@@ -43,7 +43,8 @@ export function MetricChange({ metric, unit, isCompact }: MetricChangeProps): Re
       align="flex-start"
     >
       <View style={{ paddingTop: spacing.xs }}>
-        <Icon name={`caret-${direction}`} size={12} color={color} />
+        {/* Not a triangle, which is a minus sign in Japanese figures. */}
+        <Icon name={`arrow-${direction}`} size={12} color={color} />
       </View>
       <Text variant="captionStrong" color={color}>
         {isCompact ? amount : t(`analytics.units.${unit}.change`, { amount })}

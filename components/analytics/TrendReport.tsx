@@ -14,11 +14,11 @@ import { LoudestClipsCard } from './LoudestClipsCard';
 import { PhaseTrendCard } from './PhaseTrendCard';
 import { RegularityCard } from './RegularityCard';
 import { ScoresCard } from './ScoresCard';
-import { SectionTitle } from './SectionTitle';
 import { SnoreMinutesCard } from './SnoreMinutesCard';
 import { SnoringByHourCard } from './SnoringByHourCard';
 import { UpgradeCard } from './UpgradeCard';
 import { WeekSplitCard } from './WeekSplitCard';
+import { SectionTitle } from '../ui/SectionTitle';
 
 interface TrendReportProps {
   unit: PeriodUnit;

@@ -10,7 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { colors, radii } from '@/theme';
 
-import { LegendItem } from '../analytics/LegendItem';
+import { LegendItem } from '../ui/LegendItem';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 

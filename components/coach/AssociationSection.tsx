@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-ASSOCIATION_DAY_COUNT,
-MIN_GROUP_NIGHT_COUNT,
-type Association,
+  ASSOCIATION_DAY_COUNT,
+  MIN_GROUP_NIGHT_COUNT,
+  type Association,
 } from '@/domain/coaching/associations';
 
 import { AdviceRow } from './AdviceRow';
 import { AssociationCard } from './AssociationCard';
 import { SimilarFactorsCard } from './SimilarFactorsCard';
-import { SectionTitle } from '../analytics/SectionTitle';
 import { UpgradeCard } from '../analytics/UpgradeCard';
 import { Card } from '../ui/Card';
+import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 
 /** `associations` is null without premium. */

@@ -7,9 +7,9 @@ import { DEBT_DAY_COUNT } from '@/domain/scores/sleepDebt';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { AdviceRow } from './AdviceRow';
-import { SectionTitle } from '../analytics/SectionTitle';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
+import { SectionTitle } from '../ui/SectionTitle';
 
 export function EnvironmentSection({ noise, tags }: EnvironmentSummary): ReactNode {
   const { t } = useTranslation();

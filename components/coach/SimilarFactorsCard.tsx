@@ -1,4 +1,4 @@
-import { useState,type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Association } from '@/domain/coaching/associations';

@@ -8,9 +8,9 @@ import { useServices } from '@/hooks/useServices';
 
 import { AdviceRow } from './AdviceRow';
 import { TipCard } from './TipCard';
-import { SectionTitle } from '../analytics/SectionTitle';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { SectionTitle } from '../ui/SectionTitle';
 
 interface TipListProps {
   tips: Tip[];

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHealthStoreName } from '@/hooks/useHealthStoreName';
 import { usePermission } from '@/hooks/usePermission';
-import { useServices } from '@/hooks/useServices';
 
 import { HealthSyncControls } from './HealthSyncControls';
 import { Button } from '../ui/Button';
@@ -11,7 +11,7 @@ import { ListRow } from '../ui/ListRow';
 
 export function HealthSyncCard(): ReactNode {
   const { t } = useTranslation();
-  const storeName = useServices().platform.healthStore.name;
+  const storeName = useHealthStoreName();
   const { status, requestAccess } = usePermission('health');
   if (status === undefined) return null;
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHealthStoreName } from '@/hooks/useHealthStoreName';
 import { useHealthSync } from '@/hooks/useHealthSync';
 import { useServices } from '@/hooks/useServices';
 
@@ -20,7 +21,7 @@ export function HealthSyncControls(): ReactNode {
   const { isReadOn, isWriteOn, isSyncing, lastResult } = useHealthSync();
   const hasReadFailed = isReadOn && lastResult?.hasReadFailed;
   const hasWriteFailed = isWriteOn && lastResult?.hasWriteFailed;
-  const storeName = platform.healthStore.name;
+  const storeName = useHealthStoreName();
   const settings = useMutation({ mutationFn: () => platform.permissions.openSettings('health') });
   const checkAccess = { label: t('health.checkAccess'), onPress: settings.mutate };
 

@@ -13,8 +13,8 @@ import { ContinueCard } from './ContinueCard';
 import { FeaturedCard } from './FeaturedCard';
 import { KidsStoryCard } from './KidsStoryCard';
 import { MusicShelf } from './MusicShelf';
-import { SectionTitle } from './SectionTitle';
 import { SeriesCard } from './SeriesCard';
+import { ShelfHeader } from './ShelfHeader';
 import { TrackShelf } from './TrackShelf';
 import { Card } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
@@ -33,7 +33,7 @@ function ContinueSection({ kind }: { kind: LibraryKind }): ReactNode {
   if (startedTracks.length === 0) return null;
   return (
     <Inset>
-      <SectionTitle title={t('library.continueListening')} />
+      <ShelfHeader title={t('library.continueListening')} />
       <Column role="group" aria-label={t('library.continueListening')} gap="sm">
         {startedTracks.slice(0, MAX_CONTINUE_COUNT).map((entry) => (
           <ContinueCard key={entry.track.id} {...entry} />

@@ -20,8 +20,8 @@ import { ListRow } from '../ui/ListRow';
 import { Column } from '../ui/Stack';
 
 function SleepResumeOffer(): ReactNode {
-  const { sleptThrough } = useStartedTracks();
-  return sleptThrough && <ContinueCard {...sleptThrough} />;
+  const { sleepOnsetTrack } = useStartedTracks();
+  return sleepOnsetTrack && <ContinueCard {...sleepOnsetTrack} />;
 }
 
 function DownloadsLink(): ReactNode {

@@ -11,7 +11,7 @@ import { spacing } from '@/theme';
 import { LIBRARY_KINDS } from '@/types/library';
 import type { CatalogTrack } from '@/types/media';
 
-import { SectionTitle } from './SectionTitle';
+import { ShelfHeader } from './ShelfHeader';
 import { ThemeTile } from './ThemeTile';
 import { Column, Row } from '../ui/Stack';
 
@@ -28,7 +28,7 @@ export function SearchSuggestions({ tracks }: { tracks: CatalogTrack[] }): React
         if (groups.length === 0) return null;
         return (
           <Column key={kind}>
-            <SectionTitle title={t(`library.tabs.${kind}`)} />
+            <ShelfHeader title={t(`library.tabs.${kind}`)} />
             <Row wrap style={styles.grid}>
               {groups.map(([category, [coverTrack]]) => (
                 <View key={category} style={styles.cell}>

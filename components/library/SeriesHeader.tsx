@@ -25,7 +25,7 @@ export function SeriesHeader({ tracks }: { tracks: CatalogTrack[] }): ReactNode 
   const progressByTrackId = useLibrary((state) => state.progressByTrackId);
   const { completedCount, nextTrack } = getSeriesProgress(tracks, progressByTrackId);
   const isMusic = nextTrack.kind === 'music';
-  const isUnderway = completedCount > 0 && completedCount < tracks.length;
+  const isInProgress = completedCount > 0 && completedCount < tracks.length;
   const totalSec = tracks.reduce((total, { durationSec }) => total + (durationSec ?? 0), 0);
 
   function playSeries(): void {
@@ -55,7 +55,7 @@ export function SeriesHeader({ tracks }: { tracks: CatalogTrack[] }): ReactNode 
         <Button
           size="small"
           icon="play"
-          label={t(isUnderway ? 'common.continue' : 'player.play')}
+          label={t(isInProgress ? 'common.continue' : 'player.play')}
           onPress={playSeries}
         />
       </Row>

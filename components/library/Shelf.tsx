@@ -4,7 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { layout, spacing } from '@/theme';
 
-import { SectionTitle, type SectionTitleProps } from './SectionTitle';
+import { ShelfHeader, type ShelfHeaderProps } from './ShelfHeader';
 
 /** A shelf is not virtualized; "See all" opens a list that is. */
 export const MAX_TILE_COUNT = 8;
@@ -15,13 +15,13 @@ const VISIBLE_TILE_COUNT = 2.25;
 export function Shelf({
   children,
   ...titleProps
-}: SectionTitleProps & { children: ReactNode[] }): ReactNode {
+}: ShelfHeaderProps & { children: ReactNode[] }): ReactNode {
   const contentWidth = useSafeAreaFrame().width - 2 * layout.screenMargin;
   const width = (contentWidth - spacing.md) / (children.length > 2 ? VISIBLE_TILE_COUNT : 2);
   return (
     <View role="group" aria-label={titleProps.title} style={styles.shelf}>
       <View style={styles.content}>
-        <SectionTitle {...titleProps} />
+        <ShelfHeader {...titleProps} />
       </View>
       <ScrollView
         horizontal

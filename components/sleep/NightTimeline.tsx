@@ -46,7 +46,7 @@ export function NightTimeline({
   const lanes = useMemo(
     () => (
       <>
-        <GapBands session={session} segments={segments} />
+        {session.source === 'tracked' && <GapBands session={session} segments={segments} />}
         <PhaseChart interval={session} segments={segments} height={PHASES.length * ROW_HEIGHT} />
         {epochs.length > 0 && (
           <IntensityLane

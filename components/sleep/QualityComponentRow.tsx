@@ -5,7 +5,7 @@ import type { QualityComponent } from '@/domain/scores/quality';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { ProgressBar } from '../ui/ProgressBar';
-import { Column,Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 interface QualityComponentRowProps {

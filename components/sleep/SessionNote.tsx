@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_GAP_MINUTES } from '@/domain/analytics/sleepDays';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useServices } from '@/hooks/useServices';
+import { useHealthStoreName } from '@/hooks/useHealthStoreName';
 import type { EndedSession } from '@/types/sleep';
 
 import { Banner } from '../ui/Banner';
@@ -14,7 +14,7 @@ const NOTABLE_GAP_MINUTES = 20;
 export function SessionNote({ session }: { session: EndedSession }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
-  const storeName = useServices().platform.healthStore.name;
+  const storeName = useHealthStoreName();
 
   if (session.source === 'manual') {
     return <Banner tone="info" icon="create-outline" message={t('sleep.notes.manual')} />;

@@ -10,7 +10,6 @@ import { SnoreClipRow } from './SnoreClipRow';
 import { SnoringByPhase } from './SnoringByPhase';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
 
 const FEATURED_CLIP_COUNT = 3;
@@ -50,7 +49,6 @@ export function SnoringCard(detail: SessionDetail): ReactNode {
   return (
     <Card title={t('snoring.titleWithDuration', { duration })}>
       <SnoringByPhase {...detail} />
-      {recordedEvents.length > 0 && <Divider />}
       {recordedEvents.slice(0, FEATURED_CLIP_COUNT).map((event) => (
         <SnoreClipRow key={event.id} event={event} timeZone={session.timeZone} />
       ))}

@@ -1,14 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { Touchable } from './Touchable';
 
 interface BottomSheetProps {
   title: string;
@@ -39,7 +32,8 @@ export function BottomSheet({ title, children, onClose }: BottomSheetProps): Rea
     >
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Pressable
+          <Touchable
+            role="none"
             aria-hidden
             focusable={false}
             style={[styles.backdrop, { minHeight: insets.top + spacing.xxl }]}

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, fontFamilies, layout, radii, spacing } from '@/theme';
 
+import { FieldError } from './FieldError';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -26,11 +27,7 @@ export function TextField({ label, errorText, style, ...props }: TextFieldProps)
         style={[styles.input, hasError && styles.invalidInput, style]}
         {...props}
       />
-      {hasError && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
-          {errorText}
-        </Text>
-      )}
+      {hasError && <FieldError text={errorText} />}
     </Column>
   );
 }

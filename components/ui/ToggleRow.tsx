@@ -13,12 +13,11 @@ const TRACK_PADDING = 3;
 
 interface ToggleRowProps extends ListRowContent {
   isOn: boolean;
-  isDisabled?: boolean;
   onChange(isOn: boolean): void;
 }
 
 /** The whole row is the switch, which makes a large target for a sleepy thumb. */
-export function ToggleRow({ isOn, isDisabled, onChange, ...content }: ToggleRowProps): ReactNode {
+export function ToggleRow({ isOn, onChange, ...content }: ToggleRowProps): ReactNode {
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
@@ -33,7 +32,6 @@ export function ToggleRow({ isOn, isDisabled, onChange, ...content }: ToggleRowP
       aria-label={content.title}
       aria-checked={isOn}
       accessibilityHint={content.subtitle}
-      disabled={isDisabled}
       hasHaptics
       onPress={() => onChange(!isOn)}
     >

@@ -24,7 +24,8 @@ export function Touchable({ style, hasHaptics, onPress, ...props }: TouchablePro
   const controlId = useId();
 
   function handlePress({ nativeEvent, timeStamp }: GestureResponderEvent): void {
-    const tap = { controlId, timeMs: timeStamp, x: nativeEvent.pageX, y: nativeEvent.pageY };
+    // A key press has no position.
+    const tap = { controlId, timeMs: timeStamp, x: nativeEvent?.pageX, y: nativeEvent?.pageY };
     if (!acceptTap(tap)) return;
     if (hasHaptics) playHaptic('selection');
     onPress();

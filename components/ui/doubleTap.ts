@@ -15,11 +15,11 @@ let previousTap: Tap | null = null;
  * put that control under the finger, as with "Delete everything" over "Delete all data".
  */
 export function acceptTap(tap: Tap): boolean {
-  const isStray =
+  const isCrossControlDoubleTap =
     previousTap !== null &&
     tap.controlId !== previousTap.controlId &&
     Math.abs(tap.timeMs - previousTap.timeMs) < DOUBLE_TAP_MS &&
     Math.hypot(tap.x - previousTap.x, tap.y - previousTap.y) < DOUBLE_TAP_DISTANCE;
-  if (!isStray) previousTap = tap;
-  return !isStray;
+  if (!isCrossControlDoubleTap) previousTap = tap;
+  return !isCrossControlDoubleTap;
 }

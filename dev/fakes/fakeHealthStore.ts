@@ -41,7 +41,7 @@ export function createFakeHealthStore({ createState, permissions }: FakeContext)
 
   return {
     state,
-    name: 'Apple Health',
+    id: 'appleHealth',
     async writeNight(night) {
       await assertAccess('shouldFailWrites');
       const nights = [...listOtherNights(night.sessionId), night];

@@ -1,12 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { buildNightSeries } from '@/dev/testing/nightSeries';
 
 import { test } from './fixtures';
 import { becomePremium } from '../support/account';
 import { addSessions } from '../support/addSessions';
-
-const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+import { selectTab } from '../support/library';
 
 test('insights of a new user', async ({ page, phone, t, capture }) => {
   await phone.launchOnboarded();

@@ -31,7 +31,7 @@ test('export', async ({ page, phone, t, capture }) => {
 test('health sync', async ({ page, phone, t, capture }) => {
   async function captureCard(name: string) {
     await page
-      .getByRole('heading', { name: 'Apple Health' })
+      .getByRole('heading', { name: t('health.storeNames.appleHealth') })
       .evaluate((heading) => heading.parentElement?.parentElement?.scrollIntoView());
     await capture(name);
   }

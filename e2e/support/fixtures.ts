@@ -16,7 +16,7 @@ async function deleteDatabase(page: Page) {
   await session.detach();
 }
 
-/** Dates the taps without waiting. At Playwright's pace, the app would see stray double taps. */
+/** Dates the taps without waiting. At Playwright's pace, the app would see double taps. */
 function setTapInterval(page: Page, tapIntervalMs: number) {
   return page.addInitScript((intervalMs) => {
     let timeMs = 0;

@@ -5,7 +5,7 @@ export function waitUntilIdle(page: Page) {
   return page.evaluate(async () => {
     for (let frameCount = 0; frameCount < 3; frameCount++) {
       await new Promise(requestAnimationFrame);
-      await new Promise((resolve) => requestIdleCallback(resolve));
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5000 }));
     }
   });
 }

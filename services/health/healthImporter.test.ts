@@ -144,6 +144,21 @@ test('keeps the check-ins of two imports that a late sample joins', async () => 
   ]);
 });
 
+test('keeps the second check-in when writing the joined night fails once', async () => {
+  const [, second] = await importSamples([
+    buildSample('asleep', '23:10', '02:00'),
+    buildSample('asleep', '04:00', '06:50'),
+  ]);
+  await app.history.saveCheckIn(second.id, { mood: 2, tags: [] });
+  await app.database.query(
+    "CREATE TRIGGER rejectInsert BEFORE INSERT ON sessions BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+  );
+  await importSamples([WATCH_NIGHT]);
+  await app.database.query('DROP TRIGGER rejectInsert');
+
+  expect(await importSamples([WATCH_NIGHT])).toMatchObject([{ mood: 2 }]);
+});
+
 test('keeps the phases of a night whose update cannot be written', async () => {
   const [{ id }] = await importSamples([buildSample('light', '23:00', '03:00')]);
   await app.database.query(

@@ -1,6 +1,7 @@
 import { chunk } from 'simple-statistics';
 
 import type { HealthSyncRepository } from '@/database/healthSyncRepository';
+import type { SessionRepository } from '@/database/sessionRepository';
 import {
   buildImportedSession,
   mergeCheckIns,
@@ -34,6 +35,7 @@ interface Dependencies extends Pick<PlatformServices, 'clock' | 'createUuid' | '
   healthSettingsStore: HealthSettingsStore;
   healthSyncRepository: HealthSyncRepository;
   history: HistoryService;
+  sessionRepository: SessionRepository;
 }
 
 export interface HealthImporter {
@@ -82,9 +84,19 @@ export function createHealthImporter(dependencies: Dependencies): HealthImporter
     return { session: buildImportedSession(measurements, identity), segments };
   }
 
-  async function saveBatch(imports: NightImport[]): Promise<void> {
-    const supersededSessions = imports.flatMap(({ replacedSessions }) => replacedSessions.slice(1));
+  /** Moves their check-ins first, so that a later failure loses none. */
+  async function deleteSupersededSessions({ replacedSessions }: NightImport): Promise<void> {
+    const [keptSession, ...supersededSessions] = replacedSessions;
+    if (supersededSessions.length === 0) return;
+    await dependencies.sessionRepository.saveCheckIn(
+      keptSession.id,
+      mergeCheckIns(replacedSessions),
+    );
     for (const { id } of supersededSessions) await repository.deleteSupersededSession(id);
+  }
+
+  async function saveBatch(imports: NightImport[]): Promise<void> {
+    for (const nightImport of imports) await deleteSupersededSessions(nightImport);
     await history.addSessions(imports.map(buildEntry));
   }
 

@@ -47,7 +47,7 @@ export function createHealthWriter(dependencies: Dependencies): HealthWriter {
       try {
         await processSession(sessionId);
       } catch (error) {
-        logger.logError(`Updating session "${sessionId}" in ${healthStore.name} failed.`, error);
+        logger.logError(`Updating session "${sessionId}" in ${healthStore.id} failed.`, error);
         failureCount += 1;
       }
     }

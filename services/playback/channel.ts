@@ -94,6 +94,7 @@ export function createChannel(
     replaceSource(nextSource) {
       // Replacing pauses a playing player, which must not count as a pause by the user.
       wasPlaying = false;
+      isAtStartPosition = true;
       player.replaceSource(nextSource);
       appliedGain = null;
     },

@@ -164,6 +164,22 @@ test('a 15-minute timer is half faded at 14:30 although a piece was skipped', as
   expect(app.listAudibleVolumes()).toEqual([50]);
 });
 
+test('a piece that is skipped before it has resumed does not pass on its position', async () => {
+  const app = await playTrack('piece-1');
+  await app.advanceSec(600);
+  app.playback.suspend();
+  const { audioOutput } = app.platform;
+  const { createPlayer } = audioOutput;
+  audioOutput.createPlayer = (source, options) =>
+    Object.assign(createPlayer(source, options), { status: { state: 'loading', positionSec: 0 } });
+  await app.playback.resume();
+
+  await app.playback.skipPiece('forward');
+  await app.advanceSec(5);
+
+  expect(getPlayerPositionSec(app)).toBe(5);
+});
+
 test('a collection continues after a change of language', async () => {
   const app = await playTrack('piece-1');
 

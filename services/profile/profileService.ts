@@ -39,7 +39,7 @@ export async function createProfileService(dependencies: Dependencies): Promise<
     await profileRepository.save(profile);
     await locale.applyLanguage(profile.language);
     if (profile.targetWake !== previousProfile?.targetWake) {
-      sessionSetupStore.setState({ wakeTime: profile.targetWake });
+      sessionSetupStore.setState({ wakeTime: profile.targetWake, nightAlarm: null });
     }
     store.setState({ profile });
   }

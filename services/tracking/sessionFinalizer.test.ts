@@ -35,7 +35,7 @@ it('withdraws the interruption’s notice after a later session', async () => {
   expect(await app.notices.listNotices()).toEqual([]);
 });
 
-it('a night is whole if the process is killed while its alarm rings', async () => {
+it('a night is not marked interrupted if the process is killed while its alarm rings', async () => {
   const app = await launchTestApp({ time: '2025-03-11T06:35Z' });
   const sessionId = await app.startNight({ smartWindowMin: 0 });
   await app.advanceTo('07:01');

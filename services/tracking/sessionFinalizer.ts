@@ -10,7 +10,7 @@ import type { SleepSession } from '@/types/sleep';
 import type { Timestamp } from '@/types/time';
 import { clamp } from '@/utils/clamp';
 
-import { restoreAlarmAfterNap } from './napAlarm';
+import { updateNightAlarm } from './nightAlarm';
 import type { HistoryService } from '../history/historyService';
 import type { NoticeService } from '../history/noticeService';
 import type { ProfileService } from '../profile/profileService';
@@ -36,6 +36,7 @@ export interface SessionFinalizer {
 
 export function createSessionFinalizer(dependencies: Dependencies): SessionFinalizer {
   const { sessionRepository, epochRepository, snoreRepository, history, notices } = dependencies;
+  const { alarmRepository, profile, sessionSetupStore } = dependencies;
 
   async function finalizeSession(session: SleepSession, stopTime: Timestamp): Promise<void> {
     const epochs = await epochRepository.list(session.id);
@@ -52,7 +53,7 @@ export function createSessionFinalizer(dependencies: Dependencies): SessionFinal
     const endedSession = endSession({ ...session, ...measurements }, end);
     await notices.addNoticesForSession(endedSession);
     await history.addSession(endedSession, segments);
-    await restoreAlarmAfterNap(dependencies, endedSession);
+    updateNightAlarm(sessionSetupStore, endedSession, profile.getProfile());
   }
 
   return {
@@ -60,8 +61,8 @@ export function createSessionFinalizer(dependencies: Dependencies): SessionFinal
     async finalizeInterruptedSession() {
       const session = await sessionRepository.findRecording();
       if (session === null) return;
-      // A night that reached its alarm is whole.
-      const alarm = await dependencies.alarmRepository.find();
+      // A night that reached its alarm is complete.
+      const alarm = await alarmRepository.find();
       const hasRung =
         alarm?.sessionId === session.id && (alarm.ringingSince !== null || alarm.snoozeCount > 0);
       await finalizeSession({ ...session, isInterrupted: !hasRung }, session.start);

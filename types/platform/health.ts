@@ -24,8 +24,7 @@ export interface HealthSamplePage {
 
 /** HealthKit on iOS and Health Connect on Android. Use it only in the foreground. */
 export interface HealthStore {
-  /** The product name that the user knows it by. */
-  name: string;
+  id: 'appleHealth' | 'healthConnect';
   /** Replaces whatever was written earlier for the same `sessionId`. */
   writeNight(night: HealthNight): Promise<void>;
   deleteNight(sessionId: string): Promise<void>;

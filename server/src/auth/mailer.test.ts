@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 
 import { SMTPServer } from 'smtp-server';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import { createMailer } from './mailer.ts';
 import { DEFAULT_RATE_LIMITS } from './rateLimits.ts';
@@ -24,11 +24,14 @@ const test = baseTest.extend({
     await server.inbox.close();
     await provide(server);
   },
-  serverWithRejectingSmtp: async ({ startServer }, provide) => {
+  smtpHandlers: {
+    onRcptTo: ({ address }, _session, callback) => callback(new Error(`<${address}> unknown`)),
+  },
+  serverWithRejectingSmtp: async ({ startServer, smtpHandlers }, provide) => {
     const smtpServer = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
-      onRcptTo: ({ address }, _session, callback) => callback(new Error(`<${address}> unknown`)),
+      ...smtpHandlers,
     });
     const listener = smtpServer.listen(0, '127.0.0.1');
     await once(listener, 'listening');
@@ -76,4 +79,17 @@ test('logs a rejected recipient without the email', async ({ serverWithRejecting
   const log = serverWithRejectingSmtp.logLines.join('');
   expect(log).not.toContain(EMAIL);
   expect(log).toContain('rejected the recipient with status 550');
+});
+
+describe('with an SMTP server that rejects after DATA', () => {
+  test.override('smtpHandlers', {
+    onData: (stream, _session, callback) =>
+      stream.on('end', () => callback(new Error('Unknown recipient'))).resume(),
+  });
+
+  test('limits the client address', async ({ serverWithRejectingSmtp }) => {
+    await postCodeRequest(serverWithRejectingSmtp).expect(503);
+    await postCodeRequest(serverWithRejectingSmtp).expect(503);
+    await postCodeRequest(serverWithRejectingSmtp).expect(429);
+  });
 });

@@ -8,7 +8,7 @@ import { ApiError } from '../http/apiError.ts';
 const SMTP_TIMEOUT_MS = 8_000;
 
 const recipientRejectionSchema = z.object({
-  command: z.literal('RCPT TO'),
+  command: z.enum(['RCPT TO', 'DATA']),
   responseCode: z.number(),
 });
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { radii } from '@/theme';
 
-import { Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 export function LegendItem({ color, label }: { color: string; label: string }): ReactNode {
   return (

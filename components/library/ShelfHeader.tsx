@@ -7,12 +7,12 @@ import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
-export interface SectionTitleProps {
+export interface ShelfHeaderProps {
   title: string;
   onSeeAll?(): void;
 }
 
-export function SectionTitle({ title, onSeeAll }: SectionTitleProps): ReactNode {
+export function ShelfHeader({ title, onSeeAll }: ShelfHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row justify="space-between" gap="md" style={{ minHeight: layout.touchTarget }}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { spacing } from '@/theme';
 
-import { Text } from '../ui/Text';
+import { Text } from './Text';
 
 export function SectionTitle({ title }: { title: string }): ReactNode {
   return (
