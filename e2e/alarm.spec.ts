@@ -4,7 +4,7 @@ import { startNight } from './support/night';
 test.beforeEach(async ({ phone }) => {
   await phone.launchOnboarded();
   await phone.setConditions({ forcedPhase: 'deep' });
-  await phone.advanceTo('05:30');
+  await phone.jumpTo('2038-01-09T05:55Z');
 });
 
 test('acceptance 6: a Light phase at 06:45 rings a 07:00 alarm at 06:45', async ({
@@ -86,9 +86,9 @@ test('a relaunch while ringing returns to the Alarm screen', async ({ page, phon
 test('Session Setup shows the window that a short session leaves', async ({ page, phone }) => {
   await phone.pressButton('Start sleep');
 
-  await page.getByRole('textbox', { name: 'Wake me by' }).fill('06:00');
+  await page.getByRole('textbox', { name: 'Wake me by' }).fill('06:25');
 
-  await expect(page.getByText('Rings in light sleep between 05:45 and 06:00.')).toBeVisible();
+  await expect(page.getByText('Rings in light sleep between 06:10 and 06:25.')).toBeVisible();
 });
 
 test('Session Setup offers to fix what would stop the alarm', async ({ page, phone }) => {

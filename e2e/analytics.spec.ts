@@ -4,11 +4,9 @@ import { buildNightSeries, repeatNight } from '@/dev/testing/nightSeries';
 
 import { becomePremium, expirePremium } from './support/account';
 import { addSessions } from './support/addSessions';
-import { expect, test } from './support/fixtures';
+import { expect, test, TODAY } from './support/fixtures';
 import { selectTab } from './support/library';
 import { startNight } from './support/night';
-
-const TODAY = '2038-01-08';
 
 const getDurationBars = (page: Page) =>
   page.getByRole('button', { name: /^\w{3},? \d+ \w{3}: .* asleep$/ });

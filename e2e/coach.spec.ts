@@ -4,9 +4,7 @@ import { buildNightSeries, repeatNight } from '@/dev/testing/nightSeries';
 
 import { becomePremium } from './support/account';
 import { addSessions } from './support/addSessions';
-import { expect, test } from './support/fixtures';
-
-const TODAY = '2038-01-08';
+import { expect, test, TODAY } from './support/fixtures';
 
 const openCoach = (page: Page) => page.getByRole('tab', { name: 'Coach' }).click();
 

@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
+import { buildNightSeries, repeatNight } from '@/dev/testing/nightSeries';
+
 import { becomePremium } from './support/account';
+import { addSessions } from './support/addSessions';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ phone }) => phone.launchOnboarded());
@@ -23,9 +26,11 @@ test('a subscriber without nights learns how to get a report', async ({ page, ph
 
 test.describe('a subscriber with one night in January and three in March', () => {
   test.beforeEach(async ({ page, phone }) => {
-    await phone.loadSampleHistory(1);
-    await page.evaluate(() => devControls.fakes.clock.jumpTo(Date.parse('2038-03-10T12:00Z')));
-    await phone.loadSampleHistory(3);
+    await phone.jumpTo('2038-03-10T12:00Z');
+    await addSessions(page, [
+      ...buildNightSeries('2038-01-08', repeatNight(1)),
+      ...buildNightSeries('2038-03-10', repeatNight(3, { snoreMinutes: 12 })),
+    ]);
     await becomePremium(page);
     await phone.launch('/export');
   });

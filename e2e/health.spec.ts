@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support/fixtures';
+import { buildNightSeries, repeatNight } from '@/dev/testing/nightSeries';
+
+import { addSessions } from './support/addSessions';
+import { expect, test, TODAY } from './support/fixtures';
 import { finishNight, startNight } from './support/night';
 
 const getHealthState = (page: Page) =>
@@ -33,7 +36,7 @@ test('acceptance 11: a finished session appears in the health store once', async
 
 test('deleting a night removes it from the health store', async ({ page, phone }) => {
   await phone.setPermission('health', 'granted');
-  await phone.loadSampleHistory(1);
+  await addSessions(page, buildNightSeries(TODAY, repeatNight(1)));
   await phone.pressButton(/^Last night/i);
 
   await phone.pressButton('Delete night');
@@ -62,7 +65,7 @@ test('a failed write is reported and succeeds on the next sync', async ({ page, 
     devControls.fakes.healthStore.state.setState({ shouldFailWrites: true }),
   );
   await phone.setPermission('health', 'granted');
-  await phone.loadSampleHistory(1);
+  await addSessions(page, buildNightSeries(TODAY, repeatNight(1)));
   await phone.launch('/settings');
   await expect(page.getByText('Apple Health couldn’t be updated')).toBeVisible();
   await page.evaluate(() =>

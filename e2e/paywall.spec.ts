@@ -1,3 +1,5 @@
+import { buildNightSeries } from '@/dev/testing/nightSeries';
+
 import {
   becomePremium,
   completeSignIn,
@@ -7,6 +9,7 @@ import {
   stubApiError,
 } from './support/account';
 import { API_URL } from './support/addresses';
+import { addSessions } from './support/addSessions';
 import { doubleTapButton } from './support/doubleTapButton';
 import { expect, test } from './support/fixtures';
 import { PREMIUM_STORY, waitUntilPlaying } from './support/library';
@@ -229,12 +232,8 @@ test('acceptance 10: trial expiry locks premium tracks and older history until a
   page,
   phone,
 }) => {
-  await phone.loadSampleHistory(16);
-  const [oldSession] = await page.evaluate(() =>
-    devControls
-      .getServices()
-      .history.listSessions({ firstDate: '2037-12-01', lastDate: '2037-12-25' }),
-  );
+  const [oldSession] = buildNightSeries('2037-12-24', [{ efficiency: 94 }]);
+  await addSessions(page, [oldSession]);
   const efficiencyScore = page.getByText('Efficiency').first();
   await phone.launch(`/session/${oldSession.id}`);
   await phone.pressButton('See Premium');

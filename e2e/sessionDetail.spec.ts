@@ -40,7 +40,7 @@ test.describe('a stored night', () => {
     page,
     phone,
   }) => {
-    await page.evaluate(() => devControls.fakes.clock.jumpTo(Date.parse('2038-01-22T12:00Z')));
+    await phone.jumpTo('2038-01-22T12:00Z');
 
     await phone.launch(page.url());
 

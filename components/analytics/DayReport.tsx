@@ -38,6 +38,7 @@ export function DayReport({ report }: { report: PeriodReport }): ReactNode {
                 label={t(`analytics.metrics.${name}`)}
                 metric={metrics[name]}
                 unit="day"
+                size="titleSmall"
               />
             </Card>
           ))}

@@ -12,7 +12,7 @@ interface MetricSummaryProps {
   label: string;
   metric: Metric;
   unit: PeriodUnit;
-  size?: 'title' | 'titleLarge';
+  size?: 'titleSmall' | 'title' | 'titleLarge';
 }
 
 export function MetricSummary({
@@ -27,9 +27,7 @@ export function MetricSummary({
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant={size} numberOfLines={1} adjustsFontSizeToFit>
-        {formatValue(metric.value)}
-      </Text>
+      <Text variant={size}>{formatValue(metric.value)}</Text>
       <MetricChange metric={metric} unit={unit} />
     </Column>
   );

@@ -19,7 +19,9 @@ const DATABASE_NAME = 'moonwake.db';
 /** Unencrypted, as the browser's SQLite has no SQLCipher, and unjournaled, to run nights quickly. */
 async function openBrowserDatabase(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
-  await database.execAsync('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
+  await database.execAsync(
+    'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF',
+  );
   return toSqlConnection(database);
 }
 

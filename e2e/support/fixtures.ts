@@ -4,7 +4,8 @@ import { API_URL, APP_URL } from './addresses';
 import { createPhone, type Phone } from './phone';
 
 // A Friday evening. It lies in the future so that the server, on real time, accepts fake receipts.
-const START_TIME = Date.parse('2038-01-08T22:45Z');
+export const TODAY = '2038-01-08';
+const START_TIME = Date.parse(`${TODAY}T22:45Z`);
 
 /** `reuseContext` resets every storage but the private file system, which holds the database. */
 async function deleteDatabase(page: Page) {

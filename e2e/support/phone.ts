@@ -53,6 +53,10 @@ export function createPhone(page: Page) {
     advanceMinutes: (minutes: number) =>
       page.evaluate((durationMs) => devControls.fakes.clock.advance(durationMs), minutes * 60_000),
 
+    /** Skips the time in between, as when the phone is put away. */
+    jumpTo: (instant: string) =>
+      page.evaluate((time) => devControls.fakes.clock.jumpTo(time), Date.parse(instant)),
+
     /** Stops early if the alarm rings. */
     advanceTo: (time: string) => page.evaluate((target) => devControls.advanceTo(target), time),
 
