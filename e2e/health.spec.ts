@@ -15,10 +15,10 @@ test('acceptance 11: a finished session appears in the health store once', async
   page,
   phone,
 }) => {
-  await phone.launch('/settings');
+  await phone.pressButton('Settings');
   await phone.pressButton('Connect');
   await expect(page.getByRole('switch', { name: 'Save my nights' })).toBeChecked();
-  await phone.launch();
+  await phone.pressButton('Back');
   await startNight(page, phone);
   await phone.advanceMinutes(90);
 

@@ -62,7 +62,7 @@ test('a night on the nightstand gets placement advice', async ({ page, phone }) 
   await phone.setConditions({ motion: 'nightstand' });
   await startNight(page, phone);
 
-  await phone.advanceMinutes(120);
+  await phone.advanceMinutes(60);
   await finishNight(page, phone);
 
   await expect(page.getByText('No movement was detected')).toBeVisible();

@@ -6,7 +6,7 @@ import type { Phone } from './support/phone';
 
 async function chooseSound(page: Page, phone: Phone, tabName: string, title: string) {
   await phone.launchOnboarded();
-  await phone.launch('/setup');
+  await phone.pressButton('Start sleep');
   await phone.pressButton(/^Fall asleep to/);
   await selectTab(page, tabName);
   await page.getByRole('radio', { name: title }).click();

@@ -13,7 +13,7 @@ test('acceptance 2: a denied microphone turns detection off and the risk is insu
   await expect(page.getByText('Snore detection is off')).toBeVisible();
   await phone.pressButton('Start');
   await expect(page.getByRole('group', { name: 'Snores: Off' })).toBeVisible();
-  await phone.advanceMinutes(4 * 60);
+  await phone.advanceMinutes(185);
   await finishNight(page, phone);
 
   await expect(page.getByText('Apnea risk: insufficient data')).toBeVisible();

@@ -86,9 +86,14 @@ test('says that the screen stays on where a locked phone would stop tracking', a
 });
 
 test('the dev menu runs a night from Home to its alarm', async ({ page, phone }) => {
+  await page.evaluate(() =>
+    devControls.getServices().profile.updateProfile({ targetBedtime: '06:00' }),
+  );
+  await phone.jumpTo('2038-01-09T05:55Z');
+
   await phone.pressButton('Dev menu');
 
   await phone.pressButton('Run a night to its alarm');
 
-  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible({ timeout: 90_000 });
+  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
 });

@@ -1,8 +1,6 @@
-import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
-const PACK_DIRECTORY = path.join(ROOT_DIRECTORY, 'e2e/pack');
+const PACK_DIRECTORY = path.join(__dirname, '../pack');
 
 /** A sample of the synthesized tracks: rendering all of them takes many minutes. */
 const SYNTHESIZED_TRACK_IDS = [
@@ -22,19 +20,30 @@ const SYNTHESIZED_TRACK_IDS = [
   'music-slow-snowfall',
 ];
 
+/** The quickest to render. Its audio stands in for the other synthesized tracks, as no test listens. */
+const STAND_IN_TRACK_ID = 'brainwave-delta-2hz';
+
 /** Builds the content pack that Playwright's server imports. Narrated titles are only copied. */
-async function buildPack() {
+async function buildTestPack() {
+  const { buildPack } = await import('../../content/pack/buildPack');
   const { listTrackSources } = await import('../../content/pack/sources');
-  const narratedIds = listTrackSources()
-    .filter(({ audio }) => audio.type === 'recording')
-    .map(({ metadata }) => metadata.id);
-  const options = ['--output', PACK_DIRECTORY, '--only', ...narratedIds, ...SYNTHESIZED_TRACK_IDS];
-  const { status, error } = spawnSync('npm', ['run', '-s', 'content:build', '--', ...options], {
-    cwd: ROOT_DIRECTORY,
-    stdio: 'inherit',
+  const { writeTrack } = await import('../../content/pack/writeTrack');
+  const sources = listTrackSources().filter(
+    ({ audio, metadata }) =>
+      audio.type === 'recording' || SYNTHESIZED_TRACK_IDS.includes(metadata.id),
+  );
+  const { render } = sources.find(({ metadata }) => metadata.id === STAND_IN_TRACK_ID).audio;
+  const { tracks } = await buildPack({
+    sources: sources.map((source) =>
+      source.audio.type === 'recording'
+        ? source
+        : { ...source, audio: { ...source.audio, render } },
+    ),
+    outputDirectory: PACK_DIRECTORY,
+    concurrency: 2,
+    writeTrack,
   });
-  if (error) throw error;
-  process.exitCode = status ?? 1;
+  console.log(`${tracks.length} tracks in ${PACK_DIRECTORY}`);
 }
 
-void buildPack();
+void buildTestPack();
